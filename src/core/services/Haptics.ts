@@ -1,0 +1,4 @@
+export interface Haptics {
+  /** Previews the vibration-only cue. */
+  playCuePattern(): void;
+}

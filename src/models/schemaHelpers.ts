@@ -36,7 +36,9 @@ export function createRecordSchema<Value extends object>(
     v.transform((fields) => {
       const record = { ...defaults };
       for (const key of keys) {
-        const result = v.safeParse(fieldSchemas[key], fields[key]);
+        const schema: v.GenericSchema<unknown, Value[typeof key]> =
+          fieldSchemas[key];
+        const result = v.safeParse(schema, fields[key]);
         if (result.success) {
           record[key] = result.output;
         }

@@ -16,6 +16,8 @@ export type SystemEvent = (typeof SYSTEM_EVENTS)[number];
 export interface Lifecycle {
   isInForeground(): boolean;
   onForegroundChange(listener: (isInForeground: boolean) => void): Unsubscribe;
+  /** Reports a tap on the widget's body while the app is already running. */
+  onHomeRequest(listener: () => void): Unsubscribe;
   /**
    * Sets the process's only handler. The OS task stays alive until the returned
    * promise settles; a rejection reports the task as failed.

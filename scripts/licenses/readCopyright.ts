@@ -1,13 +1,13 @@
 import { readFileSync } from "node:fs";
 
-// Excludes the Apache license's template, "Copyright [yyyy] [name]".
-const COPYRIGHT_LINE = /^Copyright (?![[{])/;
+// The symbol or year distinguishes a notice from a sentence of the license.
+const COPYRIGHT_NOTICE = /^Copyright (\([cC]\)|©|\d{4})/;
 
-/** Returns the copyright notices of a license file, one per line. */
+/** Returns the distinct copyright notices of a license file, one per line. */
 export function readCopyright(licensePath: string): string {
-  return readFileSync(licensePath, "utf8")
+  const notices = readFileSync(licensePath, "utf8")
     .split("\n")
     .map((line) => line.trim())
-    .filter((line) => COPYRIGHT_LINE.test(line))
-    .join("\n");
+    .filter((line) => COPYRIGHT_NOTICE.test(line));
+  return [...new Set(notices)].join("\n");
 }

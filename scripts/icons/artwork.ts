@@ -5,9 +5,8 @@ import type { Gradient, Point, Shape } from "./Shape";
 // Units are those of an Android adaptive icon, with the origin at the center:
 // layers are 108 wide, masks show 72, and a circle of 66 is never clipped.
 
-const { accent, arcEnd, arcStart, bg, gradientStart, surface } =
-  THEMES.dawn.palette;
-/** Between arcEnd and arcStart, where the two halves of the arc meet. */
+const { accent, arcEnd, bg, gradientStart, surface } = THEMES.dawn.palette;
+/** Where the gradients of the two halves of the arc meet. */
 const ARC_MIDDLE = "#EC8620";
 
 const ORIGIN: Point = { x: 0, y: 0 };
@@ -90,8 +89,7 @@ export const FOREGROUND: Shape[] = [
     createVerticalGradient(RING_INNER_RADIUS, arcEnd, ARC_MIDDLE),
   ),
   { pathData: createCirclePath(HEAD, HEAD_RADIUS), paint: arcEnd },
-  { pathData: createCirclePath(HEAD, 2.7), paint: arcStart },
-  { pathData: createCirclePath(HEAD, 1.6), paint: surface },
+  { pathData: createCirclePath(HEAD, 1.9), paint: surface },
   { pathData: BELL_PATH, paint: createVerticalGradient(12, "#C2570A", accent) },
   { pathData: CLAPPER_PATH, paint: arcEnd },
 ];

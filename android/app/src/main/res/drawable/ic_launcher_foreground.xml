@@ -31,8 +31,7 @@
       </aapt:attr>
     </path>
     <path android:pathData="M18.52,-14.47 m-4.5,0 a4.5,4.5 0 0 1 9,0 a4.5,4.5 0 0 1 -9,0 Z" android:fillAlpha="1" android:fillColor="#D9640B"/>
-    <path android:pathData="M18.52,-14.47 m-2.7,0 a2.7,2.7 0 0 1 5.4,0 a2.7,2.7 0 0 1 -5.4,0 Z" android:fillAlpha="1" android:fillColor="#FFC766"/>
-    <path android:pathData="M18.52,-14.47 m-1.6,0 a1.6,1.6 0 0 1 3.2,0 a1.6,1.6 0 0 1 -3.2,0 Z" android:fillAlpha="1" android:fillColor="#FFFFFF"/>
+    <path android:pathData="M18.52,-14.47 m-1.9,0 a1.9,1.9 0 0 1 3.8,0 a1.9,1.9 0 0 1 -3.8,0 Z" android:fillAlpha="1" android:fillColor="#FFFFFF"/>
     <path android:pathData="M0,-12.4 C1,-12.4 1.7,-11.6 1.7,-10.7 V-10.1 C5.5,-9.3 7.5,-6.1 7.6,-2.2 C7.7,1.4 8.4,2.9 9.9,4.6 C10.9,5.7 10.2,7.1 8.8,7.1 H-8.8 C-10.2,7.1 -10.9,5.7 -9.9,4.6 C-8.4,2.9 -7.7,1.4 -7.6,-2.2 C-7.5,-6.1 -5.5,-9.3 -1.7,-10.1 V-10.7 C-1.7,-11.6 -1,-12.4 0,-12.4 Z" android:fillAlpha="1">
       <aapt:attr name="android:fillColor">
         <gradient android:type="linear" android:startX="0" android:startY="-12" android:endX="0" android:endY="12">

@@ -1,0 +1,55 @@
+import { millisecondsInDay } from "date-fns/constants";
+
+import { listCueTimes } from "../cues/listCueTimes";
+import { listNextCueTimes } from "../cues/listNextCueTimes";
+import type { PlannedTrigger } from "../cues/planTriggers";
+import { formatNextCue } from "../i18n/cueText";
+import type { Schedule } from "./createSchedule";
+
+const REPEAT_RANGE_MS = 28 * millisecondsInDay;
+
+/** Maps each cue's minute of day to the minutes of day of the cues that directly follow it. */
+function mapFollowingMinutes({
+  rules,
+  nowMs,
+  formatter,
+}: Schedule): Map<number, Set<number>> {
+  const cueMinutes = listCueTimes(rules, {
+    fromMs: nowMs,
+    toMs: nowMs + REPEAT_RANGE_MS,
+  }).map((cueMs) => formatter.readWallClock(cueMs).minuteOfDay);
+  const followingMinutes = new Map<number, Set<number>>();
+  cueMinutes.forEach((minuteOfDay, index) => {
+    const followingMinute = cueMinutes[index + 1];
+    if (followingMinute !== undefined) {
+      followingMinutes.set(
+        minuteOfDay,
+        (followingMinutes.get(minuteOfDay) ?? new Set<number>()).add(
+          followingMinute,
+        ),
+      );
+    }
+  });
+  return followingMinutes;
+}
+
+/**
+ * Returns a function that names the cue after a trigger, or returns `null` if
+ * there is none or, for a repeating trigger, if it differs between days.
+ */
+export function createFollowingCueDescriber(
+  schedule: Schedule,
+): (trigger: PlannedTrigger) => string | null {
+  const { rules, formatter } = schedule;
+  const followingMinutes = mapFollowingMinutes(schedule);
+
+  return ({ fireAtMs, repeatsDaily, minuteOfDay }) => {
+    const [followingMs] = listNextCueTimes(rules, fireAtMs, 1);
+    const differsBetweenDays =
+      repeatsDaily && followingMinutes.get(minuteOfDay)?.size !== 1;
+    if (followingMs === undefined || differsBetweenDays) {
+      return null;
+    }
+    return formatNextCue(formatter, followingMs, fireAtMs);
+  };
+}

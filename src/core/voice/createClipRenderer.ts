@@ -1,6 +1,7 @@
 import type { VoiceSelection } from "./clipNames";
 import { decodeSegment } from "./decodeSegment";
 import {
+  countSamples,
   getSegmentPath,
   listSegments,
   SEGMENT_SAMPLE_RATE_HZ,
@@ -60,8 +61,4 @@ function joinSegments(segments: Int16Array[]): Int16Array {
     offset += segment.length + gapLength;
   }
   return clip;
-}
-
-function countSamples(durationMs: number): number {
-  return (durationMs * SEGMENT_SAMPLE_RATE_HZ) / 1000;
 }

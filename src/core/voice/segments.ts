@@ -53,3 +53,7 @@ export function getSegmentPath(
   const baseName = `${kind}_${String(value).padStart(2, "0")}`;
   return `${getVoice(voiceId).fileBase}/${language}/${baseName}.qoa`;
 }
+
+export function countSamples(durationMs: number): number {
+  return (durationMs * SEGMENT_SAMPLE_RATE_HZ) / 1000;
+}

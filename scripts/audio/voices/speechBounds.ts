@@ -1,0 +1,42 @@
+import { countSamples } from "../../../src/core/voice/segments";
+import { measureRmsDb, splitFrames } from "../signal/levels";
+
+const FRAME_MS = 10;
+/** Longer than any stop closure, and shorter than Pico's pause after a sentence. */
+const MIN_SILENCE_MS = 250;
+/** Keeps the release of French "cinq" and "huit", and excludes Pico's noise floor. */
+const SPEECH_RANGE_DB = 37;
+const PRE_EMPHASIS = 0.9;
+const END_MARGIN_MS = 30;
+
+/** Returns the index at which the first run of digital silence in `samples` begins. */
+export function findMuteStart(samples: Float32Array): number {
+  const isSilent = Array.from(samples, (sample) => sample === 0);
+  return findRunStart(isSilent, countSamples(MIN_SILENCE_MS));
+}
+
+/** Removes the faint noise that follows the last word. */
+export function trimTrailingNoise(samples: Float32Array): Float32Array {
+  // Pre-emphasis weighs final consonants against low-frequency hum.
+  const emphasized = samples.map(
+    (sample, index) => sample - PRE_EMPHASIS * (samples[index - 1] ?? 0),
+  );
+  const levelsDb = splitFrames(emphasized, countSamples(FRAME_MS)).map(
+    measureRmsDb,
+  );
+  const thresholdDb = Math.max(...levelsDb) - SPEECH_RANGE_DB;
+  const isSilent = levelsDb.map((levelDb) => levelDb < thresholdDb);
+  const endMs = findRunStart(isSilent, MIN_SILENCE_MS / FRAME_MS) * FRAME_MS;
+  return samples.subarray(0, countSamples(endMs + END_MARGIN_MS));
+}
+
+function findRunStart(isSilent: boolean[], minLength: number): number {
+  let runLength = 0;
+  for (const [index, isCurrentSilent] of isSilent.entries()) {
+    runLength = isCurrentSilent ? runLength + 1 : 0;
+    if (runLength === minLength) {
+      return index + 1 - minLength;
+    }
+  }
+  throw new Error(`Found no silence of ${MIN_SILENCE_MS} ms after the speech`);
+}

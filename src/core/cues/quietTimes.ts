@@ -62,7 +62,9 @@ export function listQuietBoundaries({
   rangesByWeekday,
 }: QuietTimes): number[] {
   const boundaries = new Set([
-    ...enabledHours.map((_, hour) => hour * minutesInHour),
+    ...enabledHours.flatMap((isEnabled, hour) =>
+      isEnabled === enabledHours[hour - 1] ? [] : [hour * minutesInHour],
+    ),
     ...rangesByWeekday.flat().flatMap(({ start, end }) => [start, end]),
   ]);
   return [...boundaries].sort((first, second) => first - second);

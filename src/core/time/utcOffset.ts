@@ -2,7 +2,7 @@ import { tzOffset } from "@date-fns/tz/tzOffset";
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 
 /** A period with a constant UTC offset. Adjacent periods can have the same offset. */
-export interface OffsetPeriod {
+interface OffsetPeriod {
   /** Inclusive. */
   startMs: number;
   /** Exclusive. */

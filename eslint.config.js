@@ -19,6 +19,7 @@ module.exports = [
     ignores: [
       "android",
       "ios",
+      "build",
       "vendor",
       "coverage",
       "playwright-report",

@@ -6,7 +6,7 @@ const RESOURCE_XML_FILES = /^android\/.*\/res\/.*\.xml$/;
 /** Gradle copies these to res/raw. */
 const CHIME_FILE = /^assets\/audio\/chimes\/(\w+)\./;
 /** Matches `@type/name` in XML and `R.type.name` in Kotlin, but not the framework's. */
-const REFERENCE = /(?:[">]@|(?<![\w.])R\.)([a-z]+[/.][\w.]+)/g;
+const REFERENCE = /(?:[",>]@|(?<![\w.])R\.)([a-z]+[/.][\w.]+)/g;
 /** Resources of AppCompat and Glance. */
 const LIBRARY_RESOURCE = /^\w+\/(abc_|glance_|Theme_AppCompat)/;
 

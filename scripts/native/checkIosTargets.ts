@@ -12,6 +12,9 @@ const SOUND_FILE_NAMES = [
   "silence.wav",
 ];
 
+/** CocoaPods copies these into the app. */
+const POD_RESOURCE_NAMES = ["MaterialDesignIcons.ttf"];
+
 /** Concatenates the files in `filePaths` that exist and have `extension`. */
 function readAll(
   files: ProjectFiles,
@@ -42,7 +45,10 @@ function listMissingResources(
   const bundledNames = target.resourcePaths.map((filePath) =>
     posix.basename(filePath),
   );
-  return expectedNames.filter((name) => !bundledNames.includes(name));
+  const podNames = target.isApp ? POD_RESOURCE_NAMES : [];
+  return expectedNames.filter(
+    (name) => ![...bundledNames, ...podNames].includes(name),
+  );
 }
 
 function listMissingClasses(

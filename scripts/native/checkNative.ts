@@ -2,6 +2,7 @@ import { checkAndroidClasses } from "./checkAndroidClasses";
 import { checkAndroidResources } from "./checkAndroidResources";
 import { checkAssetCatalogs } from "./checkAssetCatalogs";
 import { checkIosTargets } from "./checkIosTargets";
+import { checkSharedIdentifiers } from "./checkSharedIdentifiers";
 import {
   checkKotlinSyntax,
   checkSwiftSyntax,
@@ -22,6 +23,7 @@ const CHECKS: Record<string, (files: ProjectFiles) => string[]> = {
   "Xcode project": checkXcodeProject,
   "iOS targets": checkIosTargets,
   "Asset catalogs": checkAssetCatalogs,
+  "Shared identifiers": checkSharedIdentifiers,
 };
 
 const files = loadProjectFiles();

@@ -1,0 +1,18 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Emberbell preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./page.css" />
+    <link rel="stylesheet" href="./phone/phone.css" />
+    <link rel="stylesheet" href="./panel/panel.css" />
+    <link rel="stylesheet" href="./panel/widget.css" />
+    <link rel="stylesheet" href="./standIns/timePicker.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

@@ -25,16 +25,22 @@ export function ControlPanel({
       <h1>
         Emberbell <small>The real app on a simulated phone</small>
       </h1>
-      <div className="panel-sections">
-        <TimeSection services={services} />
-        <PhoneSection device={device} />
-        <WidgetSection services={services} />
-        <NotificationsSection services={services} />
-        <LogSection services={services} />
-        <SuggestionsSection runtime={runtime} />
-        <BillingSection services={services} />
-        <CalendarSection services={services} />
-        <FailuresSection services={services} />
+      <div className="panel-columns">
+        <div>
+          <TimeSection services={services} />
+          <PhoneSection device={device} />
+          <SuggestionsSection runtime={runtime} />
+        </div>
+        <div>
+          <WidgetSection services={services} />
+          <NotificationsSection services={services} />
+          <LogSection services={services} />
+        </div>
+        <div>
+          <BillingSection services={services} />
+          <CalendarSection services={services} />
+          <FailuresSection services={services} />
+        </div>
       </div>
     </aside>
   );

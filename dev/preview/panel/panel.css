@@ -1,5 +1,5 @@
 .panel {
-  flex: 0 1 860px;
+  flex: 0 1 890px;
   box-sizing: border-box;
   max-height: 100%;
   padding: 16px 0 4px;
@@ -20,8 +20,9 @@
   font: 13px Figtree-Regular;
 }
 
-.panel-sections {
-  columns: 264px;
+.panel-columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(250px, 1fr));
   column-gap: 12px;
 }
 
@@ -33,7 +34,6 @@
   padding: 12px 14px;
   border-radius: 16px;
   background: #faf7f2;
-  break-inside: avoid;
 }
 
 .panel :is(h2, h3, p, ul) {

@@ -20,6 +20,7 @@ export function TimePicker(props: TimePickerProps): ReactElement {
   const [hour, setHour] = useState(Math.floor(props.minuteOfDay / 60));
   const [minute, setMinute] = useState(props.minuteOfDay % 60);
   const fieldNames = new Intl.DisplayNames(language, { type: "dateTimeField" });
+  const colorScheme = isDark ? "dark" : "light";
   const hourLabels = uses24HourClock ? HOURS_24 : HOURS_12;
   const hourIndex = hour % hourLabels.length;
 
@@ -31,7 +32,7 @@ export function TimePicker(props: TimePickerProps): ReactElement {
       <div
         className="time-picker"
         lang={language}
-        style={{ color: accentColor, colorScheme: isDark ? "dark" : "light" }}
+        style={{ color: accentColor, colorScheme }}
       >
         <div className="time-picker-fields">
           <TimeField

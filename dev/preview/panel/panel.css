@@ -36,7 +36,7 @@
   background: #faf7f2;
 }
 
-.panel :is(h2, h3, p, ul) {
+.panel :where(h2, h3, p, ul) {
   margin: 0;
   font: inherit;
 }
@@ -47,18 +47,18 @@
   font-family: Figtree-SemiBold;
 }
 
-.panel :is(h3, .field, .notification small) {
+.panel :where(h3, .field, .notification small) {
   display: flex;
   align-items: center;
   justify-content: space-between;
   gap: 8px;
 }
 
-.panel :is(h3, .field) {
+.panel :where(h3, .field) {
   min-height: 24px;
 }
 
-.panel :is(button, select, input[type="datetime-local"]) {
+.panel :where(button, select, input[type="datetime-local"]) {
   box-sizing: border-box;
   min-width: 0;
   min-height: 26px;
@@ -71,7 +71,8 @@
 }
 
 .panel select {
-  flex: 0 0 112px;
+  flex: none;
+  min-width: 112px;
 }
 
 .panel button {

@@ -30,13 +30,15 @@ export function trimTrailingNoise(samples: Float32Array): Float32Array {
   return samples.subarray(0, countSamples(endMs + END_MARGIN_MS));
 }
 
+/** Pico sometimes omits the final pause, so a shorter run counts if it ends the input. */
 function findRunStart(isSilent: boolean[], minLength: number): number {
   let runLength = 0;
   for (const [index, isCurrentSilent] of isSilent.entries()) {
     runLength = isCurrentSilent ? runLength + 1 : 0;
-    if (runLength === minLength) {
-      return index + 1 - minLength;
+    const isLast = index === isSilent.length - 1;
+    if (runLength === minLength || (isLast && runLength > 0)) {
+      return index + 1 - runLength;
     }
   }
-  throw new Error(`Found no silence of ${MIN_SILENCE_MS} ms after the speech`);
+  throw new Error("The synthesizer output ends before the speech does");
 }

@@ -33,10 +33,10 @@ export function synthesizeSegment(
     return trimTrailingNoise(synthesize(`${prosody}${text}.`));
   }
 
-  const { hour, minute } = {
-    ...CARRIERS[language],
-    [segment.kind]: segment.value,
-  };
+  const hour =
+    segment.kind === "hour" ? segment.value : CARRIERS[language].hour;
+  const minute =
+    segment.kind === "minute" ? segment.value : CARRIERS[language].minute;
   const hourText = getSegmentText(language, { kind: "hour", value: hour });
   const minuteText = getSegmentText(language, {
     kind: "minute",

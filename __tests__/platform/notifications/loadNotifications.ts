@@ -17,7 +17,7 @@ export const CUE: CueTrigger = {
   sound: { kind: "chime", fileBase: "chime_soft_bell" },
 };
 
-function createNativeModule() {
+export function createNativeModule() {
   const resolveTo = (value?: unknown) => jest.fn().mockResolvedValue(value);
   return {
     ANDROID_API_LEVEL: 36,

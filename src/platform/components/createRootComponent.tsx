@@ -5,8 +5,8 @@ import {
 } from "react-native-safe-area-context";
 
 import { App } from "../../app/App";
-import type { AppRuntime } from "../../app/createAppRuntime";
 import type { NativeComponents } from "../../components/NativeComponentsContext";
+import type { AppRuntime } from "../../core/AppRuntime";
 import { Gradient } from "./Gradient";
 import { TimePicker } from "./TimePicker";
 

@@ -2,6 +2,7 @@ import type { AppRecords } from "../../models/AppRecords";
 import type { CueRules } from "../../models/CueRules";
 import { type PlannedTrigger, planTriggers } from "../cues/planTriggers";
 import { createFormatter, type Formatter } from "../i18n/createFormatter";
+import { memoizeTranslator } from "../i18n/memoizeTranslator";
 import type { PlatformName } from "../services/AppServices";
 import { getCueRules } from "./getCueRules";
 import type { SchedulingContext } from "./SchedulingContext";
@@ -46,10 +47,13 @@ export function createSchedule({
     records,
     rules,
     nowMs,
-    formatter: createFormatter(i18n.getFixedT(records.settings.language), {
-      timeZone,
-      uses24HourClock: clock.uses24HourClock(),
-    }),
+    formatter: createFormatter(
+      memoizeTranslator(i18n.getFixedT(records.settings.language)),
+      {
+        timeZone,
+        uses24HourClock: clock.uses24HourClock(),
+      },
+    ),
     platformName,
     isEnabled,
     isExact: canScheduleExactly,

@@ -10,3 +10,11 @@ export function selectLanguage(languageCodes: string[]): Language {
 function isLanguage(languageCode: string): languageCode is Language {
   return LANGUAGES.some((language) => language === languageCode);
 }
+
+/** Each language's name in that language. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: "English",
+  es: "Español",
+  de: "Deutsch",
+  fr: "Français",
+};

@@ -1,7 +1,9 @@
 import { millisecondsInDay } from "date-fns/constants";
 
 import type { PauseState } from "../../models/Pause";
+import type { QuietPeriod } from "../../models/QuietRule";
 import type { CueStatus } from "../cues/getCueStatus";
+import { parseTimeOfDay } from "../time/timeOfDay";
 import type { Formatter } from "./createFormatter";
 
 export interface StatusText {
@@ -50,4 +52,14 @@ export function getStatusText(
   }
   const time = formatter.formatTime(Date.parse(pauseState.until));
   return { headline: t("status.pausedUntil", { time }), detail: nextCueText };
+}
+
+export function getPeriodText(
+  { formatMinuteOfDay }: Formatter,
+  { start, end }: QuietPeriod,
+): Record<"start" | "end", string> {
+  return {
+    start: formatMinuteOfDay(parseTimeOfDay(start)),
+    end: formatMinuteOfDay(parseTimeOfDay(end)),
+  };
 }

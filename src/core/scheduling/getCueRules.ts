@@ -1,8 +1,13 @@
 import type { AppRecords } from "../../models/AppRecords";
 import type { CueRules } from "../../models/CueRules";
 
+type RuleRecords = Pick<
+  AppRecords,
+  "settings" | "hourMask" | "quietRules" | "pauseState" | "meetingBlocks"
+>;
+
 export function getCueRules(
-  { settings, hourMask, quietRules, pauseState, meetingBlocks }: AppRecords,
+  { settings, hourMask, quietRules, pauseState, meetingBlocks }: RuleRecords,
   timeZone: string,
 ): CueRules {
   return {

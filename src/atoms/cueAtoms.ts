@@ -1,0 +1,46 @@
+import { atom } from "jotai";
+
+import { pauseCues, resumeCues } from "../core/pause/changePause";
+import { getPauseEndMs, type PauseDuration } from "../core/pause/getPauseEndMs";
+import { getCueRules } from "../core/scheduling/getCueRules";
+import { timeZoneAtom } from "./deviceAtoms";
+import {
+  changeRecordsAtom,
+  hourMaskAtom,
+  meetingBlocksAtom,
+  pauseStateAtom,
+  quietRulesAtom,
+  settingsAtom,
+} from "./recordAtoms";
+import { servicesAtom } from "./runtimeAtoms";
+
+export const cueRulesAtom = atom((get) =>
+  getCueRules(
+    {
+      settings: get(settingsAtom),
+      hourMask: get(hourMaskAtom),
+      quietRules: get(quietRulesAtom),
+      pauseState: get(pauseStateAtom),
+      meetingBlocks: get(meetingBlocksAtom),
+    },
+    get(timeZoneAtom),
+  ),
+);
+
+/** A `duration` of `null` pauses until the user resumes. */
+export const pauseCuesAtom = atom(
+  null,
+  (get, set, duration: PauseDuration | null): void => {
+    const nowMs = get(servicesAtom).clock.getNowMs();
+    const untilMs =
+      duration === null
+        ? null
+        : getPauseEndMs(duration, nowMs, get(timeZoneAtom));
+    set(changeRecordsAtom, (records) => pauseCues(records, nowMs, untilMs));
+  },
+);
+
+export const resumeCuesAtom = atom(null, (get, set): void => {
+  const nowMs = get(servicesAtom).clock.getNowMs();
+  set(changeRecordsAtom, (records) => resumeCues(records, nowMs));
+});

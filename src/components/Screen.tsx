@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAppTheme } from "../theme/appTheme";
+import { spacing } from "../theme/metrics";
+import { ScreenBackground } from "./ScreenBackground";
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays in view while the content scrolls, except with large text, where it would cover too much. */
+  footer?: ReactNode;
+  hasTallGradient?: boolean;
+  /** A new value scrolls back to the top. */
+  contentKey?: string | number;
+  children: ReactNode;
+}
+
+/** The background, safe areas, margins and scrolling of every screen. */
+export function Screen({
+  header,
+  footer,
+  hasTallGradient = false,
+  contentKey,
+  children,
+}: ScreenProps): ReactElement {
+  const { isTextLarge } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const bottomPadding = {
+    paddingBottom: Math.max(insets.bottom + spacing.sm, spacing.base),
+  };
+  const isFooterFixed = footer !== undefined && !isTextLarge;
+
+  return (
+    <View style={styles.fill}>
+      <ScreenBackground gradientHeight={hasTallGradient ? "66%" : 250} />
+      <View
+        style={[
+          styles.column,
+          {
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        {header}
+        <ScrollView
+          key={contentKey}
+          alwaysBounceVertical={false}
+          contentContainerStyle={[
+            styles.content,
+            !isFooterFixed && bottomPadding,
+          ]}
+        >
+          {children}
+          {!isFooterFixed && footer}
+        </ScrollView>
+        {isFooterFixed && (
+          <View style={[styles.footer, bottomPadding]}>{footer}</View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: "100%", maxWidth: 560, alignSelf: "center" },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+  },
+  footer: {
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
+});

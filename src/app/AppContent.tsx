@@ -1,0 +1,27 @@
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+
+import { areRecordsLoadedAtom, storageFailureAtom } from "../atoms/recordAtoms";
+import { AppNavigation } from "../navigation/AppNavigation";
+import { LapseDialog } from "./LapseDialog";
+import { MessageBar } from "./MessageBar";
+import { ReadFailureScreen } from "./ReadFailureScreen";
+import { WriteFailureBar } from "./WriteFailureBar";
+
+export function AppContent(): ReactElement | null {
+  const areRecordsLoaded = useAtomValue(areRecordsLoadedAtom);
+  const storageFailure = useAtomValue(storageFailureAtom);
+
+  if (!areRecordsLoaded) {
+    // The launch screen shows through while the records load.
+    return storageFailure === "read" ? <ReadFailureScreen /> : null;
+  }
+  return (
+    <>
+      <AppNavigation />
+      {storageFailure === "write" && <WriteFailureBar />}
+      <MessageBar />
+      <LapseDialog />
+    </>
+  );
+}

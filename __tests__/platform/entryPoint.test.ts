@@ -72,9 +72,7 @@ describe("a background launch", () => {
   it("evaluates no UI module until the root component is requested", () => {
     expect(listEvaluatedUiModules()).toEqual([]);
 
-    jest.doMock("../../src/app/App", () => ({ App: () => null }), {
-      virtual: true,
-    });
+    jest.doMock("../../src/app/App", () => ({ App: () => null }));
     const [appName, provideComponent] = registerComponent.mock.calls[0];
     provideComponent();
 

@@ -53,10 +53,13 @@ const SCENARIOS: Scenario[] = [
     startNextRebuild: refreshInBackground,
   },
   {
-    name: "a boot, repaired by a background refresh",
+    name: "a boot, repaired after the next cue or, without one, by a refresh",
     platformName: "android",
     prepare: async (device) => () => device.powerOffUntil(parseTime("17:30")),
-    startNextRebuild: refreshInBackground,
+    startNextRebuild: (device) =>
+      device.os.listActiveTriggers().length > 0
+        ? deliverNextCue(device)
+        : refreshInBackground(device),
   },
   {
     name: "a delivered cue, repaired after the next cue",

@@ -30,18 +30,26 @@ describe.each(PLATFORM_NAMES)("with the app closed on %s", (platformName) => {
     expect(listCues(device)).toEqual([]);
   });
 
-  it(
-    "restores every cue if Resume follows at any step of Pause's rebuild",
-    async () => {
-      const options = { settings: { intervalMin: 180 } };
-      const trialDevice = await setUpDevice(platformName, options);
+  it.each(["new", "running"])(
+    "restores every cue if Resume follows at any step of Pause's rebuild in a %s process",
+    async (processState) => {
+      async function setUpProcess() {
+        const device = await setUpDevice(platformName, {
+          settings: { intervalMin: 180 },
+        });
+        if (processState === "running") {
+          await device.emitSystemEvent("backgroundRefresh");
+        }
+        return device;
+      }
+      const trialDevice = await setUpProcess();
       const expectedTriggers = describeTriggers(trialDevice);
       const methodNames = await recordCalls(trialDevice, () =>
         trialDevice.pressWidgetButton(),
       );
 
       for (const callIndex of methodNames.keys()) {
-        const device = await setUpDevice(platformName, options);
+        const device = await setUpProcess();
         const resume = new Promise<void>((resolve) =>
           interruptAtCall(device, callIndex, resolve),
         ).then(() => pressButtonAgain(device));

@@ -15,12 +15,12 @@ async function startPreview(): Promise<void> {
   // A phone has its fonts before the first layout.
   await Promise.all([...document.fonts].map((font) => font.load()));
   const device = await loadDevice();
-  installBackHandler(device.services.lifecycle);
+  const runtime = createAppRuntime(device.services);
+  installBackHandler(device.services.lifecycle, runtime.i18n);
   installDisplayApis(device.display);
   installFontScaling();
   window.fakeServices = device.services;
 
-  const runtime = createAppRuntime(device.services);
   createRoot(document.getElementById("root") as HTMLElement).render(
     <>
       <PhoneFrame device={device}>

@@ -54,11 +54,12 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         tools:targetApi="31">
 
+        <!-- With singleTask, the launcher icon would cancel a purchase that awaits approval in a banking app. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
-            android:launchMode="singleTask"
+            android:launchMode="singleTop"
             android:screenOrientation="portrait"
             android:windowSoftInputMode="adjustResize">
             <intent-filter>

@@ -1,6 +1,6 @@
 import { millisecondsInMinute, minutesInHour } from "date-fns/constants";
-import { type ReactElement, useLayoutEffect } from "react";
-import { Appearance, Platform } from "react-native";
+import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import DateTimePickerModal from "react-native-modal-datetime-picker";
 
 import type { TimePickerProps } from "../../components/NativeComponentsContext";
@@ -20,16 +20,12 @@ export function TimePicker({
   onConfirm,
   onCancel,
 }: TimePickerProps): ReactElement {
-  const colorScheme = isDark ? "dark" : "light";
-
-  // Android's dialog has no theme prop: it takes the app's color scheme when it opens.
-  useLayoutEffect(() => Appearance.setColorScheme(colorScheme), [colorScheme]);
-
+  // Android's dialog has no theme prop: it inherits the color scheme that ThemeProvider sets.
   const platformProps =
     Platform.OS === "ios"
       ? ({
           locale: `${language}@hours=${uses24HourClock ? "h23" : "h12"}`,
-          themeVariant: colorScheme,
+          themeVariant: isDark ? "dark" : "light",
           isDarkModeEnabled: isDark,
           buttonTextColorIOS: accentColor,
           confirmTextIOS: confirmLabel,

@@ -21,12 +21,16 @@ const UI_MODULE_PATTERN = new RegExp(
   ].join("|"),
 );
 
+// Jest's setup files evaluate these before the entry point runs.
+const SETUP_MODULE_PATHS = new Set(Object.keys(require.cache));
+
 const notifeeModule = createNativeModule();
 const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 const registerHeadlessTask = jest.spyOn(AppRegistry, "registerHeadlessTask");
 
 function listEvaluatedUiModules() {
   return Object.keys(require.cache)
+    .filter((path) => !SETUP_MODULE_PATHS.has(path))
     .map((path) => relative(process.cwd(), path))
     .filter((path) => UI_MODULE_PATTERN.test(path));
 }

@@ -38,9 +38,11 @@ export function pauseCues(
     at: new Date(nowMs).toISOString(),
     minutesPaused: countMinutes(nowMs, untilMs ?? nowMs),
   };
+  // A pause that this one replaces ends now.
+  const { pauseLog } = resumeCues(records, nowMs);
   return {
     ...setPauseState(records, { paused: true, until }, nowMs),
-    pauseLog: [...records.pauseLog, entry],
+    pauseLog: [...pauseLog, entry],
   };
 }
 

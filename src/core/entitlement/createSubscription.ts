@@ -36,15 +36,26 @@ export function createSubscription(
     }));
   }
 
+  async function queryEntitlement(): Promise<void> {
+    const { entitlement } = recordStore.getRecords();
+    const storeAnswer = await withTimeout(
+      "billing",
+      billing.currentEntitlement(),
+    );
+    // A `null` answer can predate a purchase that was saved during the request.
+    const isOutdated =
+      storeAnswer === null &&
+      recordStore.getRecords().entitlement !== entitlement;
+    if (!isOutdated) {
+      await saveStoreAnswer(storeAnswer);
+    }
+  }
+
   function verifyEntitlement(): Promise<void> {
     pendingVerification ??= runOptionalStep(
       errorLog,
       "billing.currentEntitlement",
-      async () => {
-        await saveStoreAnswer(
-          await withTimeout("billing", billing.currentEntitlement()),
-        );
-      },
+      queryEntitlement,
     ).finally(() => {
       pendingVerification = null;
     });

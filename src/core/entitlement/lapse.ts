@@ -61,7 +61,9 @@ export function applyLapse(records: AppRecords, nowMs: number): AppRecords {
       lapse: shouldPause ? "revertedAndPaused" : "reverted",
     },
   };
-  return shouldPause
+  const { paused, until } = records.pauseState;
+  const hasOpenEndedPause = paused && until === null;
+  return shouldPause && !hasOpenEndedPause
     ? setPauseState(lapsedRecords, { paused: true, until: null }, nowMs)
     : lapsedRecords;
 }

@@ -10,12 +10,16 @@ export function getCueRules(
   { settings, hourMask, quietRules, pauseState, meetingBlocks }: RuleRecords,
   timeZone: string,
 ): CueRules {
+  // After a failed calendar read, the cache can hold blocks of a deselected calendar.
+  const selectedBlocks = meetingBlocks.filter(({ calendarId }) =>
+    settings.calendarIds.includes(calendarId),
+  );
   return {
     intervalMin: settings.intervalMin,
     hourMask,
     quietRules,
     pauseState,
-    meetingBlocks: settings.calendarSync ? meetingBlocks : [],
+    meetingBlocks: settings.calendarSync ? selectedBlocks : [],
     timeZone,
   };
 }

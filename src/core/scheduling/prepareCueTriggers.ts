@@ -1,5 +1,6 @@
 import type { PlannedTrigger } from "../cues/planTriggers";
 import type { CueSound, CueTrigger } from "../services/Notifications";
+import { runOptionalStep } from "../services/runOptionalStep";
 import { getClipPrefix } from "../voice/clipNames";
 import { createFollowingCueDescriber } from "./createFollowingCueDescriber";
 import type { Schedule } from "./createSchedule";
@@ -19,7 +20,10 @@ async function prepareCueSounds(
     settings,
     plan.map(({ minuteOfDay }) => minuteOfDay),
   );
-  await services.notifications.setVoiceClipPrefix(getClipPrefix(settings));
+  // This write fails on a full disk, which must not prevent scheduling.
+  await runOptionalStep(services.errorLog, "setVoiceClipPrefix", () =>
+    services.notifications.setVoiceClipPrefix(getClipPrefix(settings)),
+  );
   return getSound;
 }
 

@@ -50,6 +50,11 @@ export function createFollowingCueDescriber(
     if (followingMs === undefined || differsBetweenDays) {
       return null;
     }
-    return formatNextCue(formatter, followingMs, fireAtMs);
+    // A repeating trigger shows the same text on every day, so it names no weekday.
+    return repeatsDaily
+      ? formatter.t("status.nextCueAt", {
+          time: formatter.formatTime(followingMs),
+        })
+      : formatNextCue(formatter, followingMs, fireAtMs);
   };
 }

@@ -76,6 +76,9 @@ export function createScheduler(context: SchedulingContext): Scheduler {
       createDefaultRecords(selectLanguage(services.clock.getLanguageCodes())),
     );
     await runRebuild();
+    if (context.deliveryStatus.getValue().hasSchedulingFailed) {
+      throw new Error("resetEverything could not cancel the pending triggers");
+    }
     await clipStore.deleteAllClips();
   }
 

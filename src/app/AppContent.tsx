@@ -6,11 +6,13 @@ import { AppNavigation } from "../navigation/AppNavigation";
 import { LapseDialog } from "./LapseDialog";
 import { MessageBar } from "./MessageBar";
 import { ReadFailureScreen } from "./ReadFailureScreen";
+import { useApprovalMessage } from "./useApprovalMessage";
 import { WriteFailureBar } from "./WriteFailureBar";
 
 export function AppContent(): ReactElement | null {
   const areRecordsLoaded = useAtomValue(areRecordsLoadedAtom);
   const storageFailure = useAtomValue(storageFailureAtom);
+  useApprovalMessage();
 
   if (!areRecordsLoaded) {
     // The launch screen shows through while the records load.

@@ -9,22 +9,20 @@ export const isWaitingForStoreAtom = atom(false);
 
 export const isPurchasePendingAtom = atom(false);
 
-/** Runs one store request at a time, and shows the message that `request` resolves to. */
+/** Ignores `request` while another store request is running. */
 const runStoreRequestAtom = atom(
   null,
   async (
     get,
     set,
     errorKey: ParseKeys,
-    request: () => Promise<ParseKeys>,
+    request: () => Promise<void>,
   ): Promise<void> => {
     if (get(isWaitingForStoreAtom)) {
       return;
     }
     set(isWaitingForStoreAtom, true);
-    await set(runActionAtom, errorKey, async () =>
-      set(showMessageAtom, await request()),
-    );
+    await set(runActionAtom, errorKey, request);
     set(isWaitingForStoreAtom, false);
   },
 );
@@ -39,7 +37,9 @@ export const purchaseOfferAtom = atom(
         const status =
           await get(runtimeAtom).subscription.purchaseOffer(productId);
         set(isPurchasePendingAtom, status === "pending");
-        return `upgrade.outcomes.${status}` as const;
+        if (status !== "pending") {
+          set(showMessageAtom, `upgrade.outcomes.${status}`);
+        }
       },
     );
   },
@@ -48,8 +48,11 @@ export const purchaseOfferAtom = atom(
 export const restorePurchasesAtom = atom(null, (get, set): void => {
   void set(runStoreRequestAtom, "upgrade.outcomes.restoreFailed", async () => {
     const isRestored = await get(runtimeAtom).subscription.restorePurchases();
-    return isRestored
-      ? "upgrade.outcomes.restored"
-      : "upgrade.outcomes.nothingToRestore";
+    set(
+      showMessageAtom,
+      isRestored
+        ? "upgrade.outcomes.restored"
+        : "upgrade.outcomes.nothingToRestore",
+    );
   });
 });

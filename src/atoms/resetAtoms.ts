@@ -6,7 +6,7 @@ import { runtimeAtom } from "./runtimeAtoms";
 export const resetEverythingAtom = atom(null, (get, set): void => {
   const { scheduler, subscription } = get(runtimeAtom);
   void set(runActionAtom, "errors.reset", async () => {
-    await scheduler.resetEverything();
-    await subscription.verifyEntitlement();
+    // A reset that fails midway may already have cleared the entitlement.
+    await scheduler.resetEverything().finally(subscription.verifyEntitlement);
   });
 });

@@ -34,8 +34,14 @@ export function PurchaseAction({ offer }: { offer: Offer }): ReactElement {
   return (
     <>
       {isPurchasePending && (
-        <AppText variant="labelMedium" tone="accent" isCentered>
-          {t("upgrade.awaitingApproval")}
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="labelMedium"
+          tone="accent"
+          isCentered
+        >
+          {t("upgrade.outcomes.pending")}
         </AppText>
       )}
       <PillButton

@@ -56,9 +56,9 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignSelf: "center",
     width: "90%",
-    maxWidth: 400,
+    maxWidth: 328,
     borderRadius: radius.card,
     overflow: "hidden",
   },
-  content: { gap: spacing.base, padding: spacing.screen },
+  content: { gap: spacing.base, padding: spacing.lg },
 });

@@ -17,14 +17,8 @@ export function HaloIcon({ name, size }: HaloIconProps): ReactElement {
     <View aria-hidden style={[styles.halo, { width: size, height: size }]}>
       <View style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
-          <Circle cx={50} cy={50} r={48} fill={palette.surface} opacity={0.3} />
-          <Circle
-            cx={50}
-            cy={50}
-            r={34}
-            fill={palette.surface}
-            opacity={0.45}
-          />
+          <Circle cx={50} cy={50} r={48} fill={palette.arcEnd} opacity={0.07} />
+          <Circle cx={50} cy={50} r={34} fill={palette.arcEnd} opacity={0.1} />
           <Circle cx={50} cy={50} r={21} fill={palette.surface} />
         </Svg>
       </View>

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
+    minWidth: 88,
     maxWidth: "100%",
     paddingHorizontal: spacing.base,
     paddingVertical: spacing.sm,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,8 +11,6 @@ interface ScreenProps {
   /** Stays in view while the content scrolls, except with large text, where it would cover too much. */
   footer?: ReactNode;
   hasTallGradient?: boolean;
-  /** A new value scrolls back to the top. */
-  contentKey?: string | number;
   children: ReactNode;
 }
 
@@ -21,10 +19,10 @@ export function Screen({
   header,
   footer,
   hasTallGradient = false,
-  contentKey,
   children,
 }: ScreenProps): ReactElement {
-  const { isTextLarge } = useAppTheme();
+  const { colors, isTextLarge } = useAppTheme();
+  const [isScrolled, setIsScrolled] = useState(false);
   const insets = useSafeAreaInsets();
   const bottomPadding = {
     paddingBottom: Math.max(insets.bottom + spacing.sm, spacing.base),
@@ -46,8 +44,15 @@ export function Screen({
       >
         {header}
         <ScrollView
-          key={contentKey}
           alwaysBounceVertical={false}
+          scrollEventThrottle={50}
+          onScroll={({ nativeEvent }) =>
+            setIsScrolled(nativeEvent.contentOffset.y > 0)
+          }
+          style={[
+            styles.scrollView,
+            isScrolled && { borderTopColor: colors.outlineVariant },
+          ]}
           contentContainerStyle={[
             styles.content,
             !isFooterFixed && bottomPadding,
@@ -67,6 +72,8 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: "100%", maxWidth: 560, alignSelf: "center" },
+  // The border marks the edge under which scrolled content disappears.
+  scrollView: { borderTopWidth: 1, borderTopColor: "transparent" },
   content: {
     flexGrow: 1,
     gap: spacing.md,

@@ -3,33 +3,31 @@ import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { useAppTheme } from "../theme/appTheme";
-import { sizes } from "../theme/metrics";
+import { withOpacity } from "../theme/withOpacity";
 import { PressableRow, type RowProps } from "./Row";
 
 const TRACK_WIDTH = 52;
 const TRACK_HEIGHT = 32;
-const THUMB_SIZE = 24;
+const THUMB_SIZE = 26;
 
-/** Drawn here because the platform's switch cannot take the Material 3 shape or every theme color. */
+/** Drawn here because the platform's switch does not take every theme color. */
 function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
   const { palette, fadeDurationMs } = useAppTheme();
   const transition = {
     transitionProperty: "all",
     transitionDuration: fadeDurationMs,
   } as const;
-  const trackColors = {
-    backgroundColor: isOn ? palette.accent : palette.surfaceVariant,
-    borderColor: isOn ? palette.accent : palette.textMuted,
-  };
+  const trackColor = isOn
+    ? palette.accent
+    : withOpacity(palette.textMuted, 0.4);
   const thumbState = {
-    backgroundColor: isOn ? palette.onAccent : palette.textMuted,
-    transform: [
-      { translateX: isOn ? TRACK_WIDTH - TRACK_HEIGHT : 0 },
-      { scale: isOn ? 1 : 0.7 },
-    ],
+    backgroundColor: isOn ? palette.onAccent : "#FFFFFF",
+    transform: [{ translateX: isOn ? TRACK_WIDTH - TRACK_HEIGHT : 0 }],
   };
   return (
-    <Animated.View style={[styles.track, transition, trackColors]}>
+    <Animated.View
+      style={[styles.track, transition, { backgroundColor: trackColor }]}
+    >
       <Animated.View style={[styles.thumb, transition, thumbState]} />
     </Animated.View>
   );
@@ -60,8 +58,7 @@ const styles = StyleSheet.create({
   track: {
     width: TRACK_WIDTH,
     height: TRACK_HEIGHT,
-    padding: (TRACK_HEIGHT - THUMB_SIZE) / 2 - sizes.outline,
-    borderWidth: sizes.outline,
+    padding: (TRACK_HEIGHT - THUMB_SIZE) / 2,
     borderRadius: TRACK_HEIGHT / 2,
   },
   thumb: {

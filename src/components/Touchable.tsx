@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
+import { useAppTheme } from "../theme/appTheme";
+import { withOpacity } from "../theme/withOpacity";
 import { sizes } from "../theme/metrics";
 
 export interface ControlProps {
@@ -31,9 +33,12 @@ export function Touchable({
   style,
   children,
 }: TouchableProps): ReactElement {
+  const feedbackColor = withOpacity(useAppTheme().palette.arcEnd, 0.2);
   return (
     <TouchableRipple
       borderless
+      rippleColor={feedbackColor}
+      underlayColor={feedbackColor}
       role={role}
       aria-label={label}
       aria-selected={role === "tab" ? isSelected : undefined}

@@ -29,19 +29,20 @@ function createNavigationTheme({ dark, colors }: AppTheme): Theme {
   };
 }
 
-/** Hides the screens from screen readers while a sheet or dialog covers them. */
-function ModalBackground({
+/** Covers the launch screen, and hides the screens from screen readers while a sheet or dialog is open. */
+function ScreenStackContainer({
   children,
 }: {
   children: ReactElement;
 }): ReactElement {
+  const { palette } = useAppTheme();
   const isCovered = useAtomValue(overlayCountAtom) > 0;
   return (
     <View
       collapsable={false}
       accessibilityElementsHidden={isCovered}
       importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
-      style={styles.fill}
+      style={[styles.fill, { backgroundColor: palette.bg }]}
     >
       {children}
     </View>
@@ -65,11 +66,11 @@ export function AppNavigation(): ReactElement {
   );
 
   return (
-    <ModalBackground>
+    <ScreenStackContainer>
       <NavigationContainer ref={navigationRef} theme={navigationTheme}>
         <RootNavigator />
       </NavigationContainer>
-    </ModalBackground>
+    </ScreenStackContainer>
   );
 }
 

@@ -40,7 +40,7 @@ export function createColors({ palette, isDark }: Theme): MD3Theme["colors"] {
     inversePrimary: surfaceVariant,
     shadow: "#000000",
     scrim: "#000000",
-    backdrop: withOpacity(isDark ? "#000000" : text, 0.5),
+    backdrop: isDark ? withOpacity("#000000", 0.65) : withOpacity(text, 0.5),
     elevation: {
       level0: "transparent",
       level1: surface,

@@ -24,7 +24,10 @@ export function FaceText({
   return (
     <Text
       allowFontScaling={false}
-      style={[styles.text, { color, fontFamily, fontSize }]}
+      style={[
+        styles.text,
+        { color, fontFamily, fontSize, letterSpacing: fontSize * -0.02 },
+      ]}
     >
       {text}
     </Text>

@@ -20,7 +20,7 @@ export interface Lifecycle {
   onHomeRequest(listener: () => void): Unsubscribe;
   /**
    * Sets the process's only handler. The OS task stays alive until the returned
-   * promise settles; a rejection reports the task as failed.
+   * promise settles; on iOS a rejection reports the task as failed.
    */
   setSystemEventHandler(handler: (event: SystemEvent) => Promise<void>): void;
   /** Requests one "backgroundRefresh" at or after `earliestMs`, replacing the previous request. */

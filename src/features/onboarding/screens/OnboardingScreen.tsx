@@ -26,8 +26,8 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Screen
+      key={stepIndex}
       hasTallGradient
-      contentKey={stepIndex}
       header={
         <StepHeader
           stepIndex={stepIndex}

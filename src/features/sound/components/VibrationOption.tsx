@@ -7,6 +7,7 @@ import { previewVibrationAtom } from "../../../atoms/previewAtoms";
 import { changeSettingsAtom, settingsAtom } from "../../../atoms/recordAtoms";
 import { AppText } from "../../../components/AppText";
 import { ListCard } from "../../../components/Card";
+import { HaloIcon } from "../../../components/HaloIcon";
 import { PRO_FEATURES } from "../../../core/entitlement/isLocked";
 import { spacing } from "../../../theme/metrics";
 import { PreviewRow } from "./PreviewRow";
@@ -30,7 +31,8 @@ export function VibrationOption(): ReactElement {
           onPreviewPress={previewVibration}
         />
       </ListCard>
-      <AppText tone="muted" style={styles.note}>
+      <HaloIcon name="vibrate" size={200} />
+      <AppText variant="bodyLarge" tone="muted" isCentered style={styles.note}>
         {t("sound.vibrationNote")}
       </AppText>
     </>

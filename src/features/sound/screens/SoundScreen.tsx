@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { settingsAtom } from "../../../atoms/recordAtoms";
+import { AppText } from "../../../components/AppText";
 import { ListCard } from "../../../components/Card";
 import { FadeView } from "../../../components/FadeView";
 import { Screen } from "../../../components/Screen";
@@ -47,11 +48,16 @@ export function SoundScreen(): ReactElement {
         {tab === "haptic" ? (
           <VibrationOption />
         ) : (
-          <ListCard>
-            {SOUNDS[tab].map((sound) => (
-              <SoundOption key={sound.id} sound={sound} />
-            ))}
-          </ListCard>
+          <>
+            <ListCard>
+              {SOUNDS[tab].map((sound) => (
+                <SoundOption key={sound.id} sound={sound} />
+              ))}
+            </ListCard>
+            <AppText tone="muted" isCentered>
+              {t("sound.previewNote")}
+            </AppText>
+          </>
         )}
       </FadeView>
     </Screen>

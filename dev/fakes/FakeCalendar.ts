@@ -31,7 +31,7 @@ export interface CalendarState {
 export type FakeCalendar = Calendar & Store<CalendarState>;
 
 export const SAMPLE_CALENDARS: DeviceCalendar[] = [
-  { id: "work", name: "Work", accountName: "sam@example.com" },
+  { id: "work", name: "Work", accountName: "Work account" },
   { id: "personal", name: "Personal", accountName: "" },
 ];
 

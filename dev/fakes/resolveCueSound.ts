@@ -1,12 +1,9 @@
-import { tz } from "@date-fns/tz";
-import { format } from "date-fns/format";
-import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
-
 import type { PlatformName } from "../../src/core/services/AppServices";
 import type { Clock } from "../../src/core/services/Clock";
 import type { CueSound } from "../../src/core/services/Notifications";
 import { DEFAULT_CHIME_ID, getChime } from "../../src/models/Sound";
 import type { FakeAudioFiles } from "./FakeAudioFiles";
+import { findVoiceClip } from "./findVoiceClip";
 import type { Delivery } from "./NotificationsState";
 
 export interface SoundDependencies {
@@ -28,12 +25,8 @@ export function resolveCueSound(
   if (platformName === "ios") {
     return sound.fileName in clips ? sound : { kind: "systemDefault" };
   }
-  const roundedTime = roundToNearestMinutes(clock.getNowMs(), {
-    nearestTo: 5,
-    in: tz(clock.getTimeZone()),
-  });
-  const fileName = `${voiceClipPrefix}${format(roundedTime, "HHmm")}.wav`;
-  return fileName in clips
-    ? { kind: "voice", fileName }
-    : { kind: "chime", fileBase: getChime(DEFAULT_CHIME_ID).fileBase };
+  const fileName = findVoiceClip(clock, audioFiles, voiceClipPrefix);
+  return fileName === undefined
+    ? { kind: "chime", fileBase: getChime(DEFAULT_CHIME_ID).fileBase }
+    : { kind: "voice", fileName };
 }

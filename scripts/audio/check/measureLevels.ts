@@ -10,7 +10,7 @@ export function measureLevels(
   wavs: Uint8Array[],
   limits: { loudnessToleranceLu: number; maxDurationSeconds: number },
 ): Measurement[] {
-  const levels = wavs.map(measureLoudness);
+  const levels = measureLoudness(wavs);
   return [
     {
       subject,

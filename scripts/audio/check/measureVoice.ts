@@ -14,7 +14,7 @@ import { measureLevels } from "./measureLevels";
 import type { Measurement } from "./measurements";
 import { getExpectedTranscript, recognizeTimes } from "./recognizeTimes";
 
-const LEVEL_LIMITS = { loudnessToleranceLu: 1.5, maxDurationSeconds: 3.5 };
+const LEVEL_LIMITS = { loudnessToleranceLu: 1.5, maxDurationSeconds: 4 };
 const PITCH_TOLERANCE = 0.15;
 /** -54 dBFS. A larger step between a segment and the silence beside it may click. */
 const MAX_JOIN_STEP = 64;

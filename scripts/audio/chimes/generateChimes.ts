@@ -2,7 +2,11 @@ import { LEADING_SILENCE_MS } from "../../../src/core/voice/createClipRenderer";
 import { convertToPcm16, encodeWav } from "../../../src/core/voice/wav";
 import type { ChimeId } from "../../../src/models/Sound";
 import { getChimePath, SILENCE_PATH, writeAsset } from "../assetFiles";
-import { measureLoudness, TARGET_LOUDNESS_LUFS } from "../signal/loudness";
+import {
+  type Loudness,
+  measureLoudness,
+  TARGET_LOUDNESS_LUFS,
+} from "../signal/loudness";
 import { applyEffects } from "../signal/sox";
 import { CHIME_RECIPES, type ChimeRecipe } from "./chimeRecipes";
 import { encodeMidi } from "./encodeMidi";
@@ -45,7 +49,9 @@ function renderSource(recipe: ChimeRecipe): Float32Array {
 }
 
 function normalizeLoudness(samples: Float32Array): Float32Array {
-  const { integratedLufs } = measureLoudness(encodeChime(samples));
+  const [{ integratedLufs }] = measureLoudness([encodeChime(samples)]) as [
+    Loudness,
+  ];
   const gainDb = TARGET_LOUDNESS_LUFS - integratedLufs;
   return applyEffects(samples, SAMPLE_RATE_HZ, `gain ${gainDb}`);
 }

@@ -1,4 +1,7 @@
-import { runTool } from "../runTool";
+import { readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+
+import { runTool, withTemporaryDirectory } from "../runTool";
 
 export const TARGET_LOUDNESS_LUFS = -20;
 
@@ -7,15 +10,29 @@ export interface Loudness {
   truePeakDbtp: number;
 }
 
-/** Measures a WAV file by EBU R 128, with ffmpeg. */
-export function measureLoudness(wav: Uint8Array): Loudness {
-  const filter = "ebur128=metadata=1:peak=true,ametadata=print:file=-";
-  const args = ["-f", "wav", "-i", "-", "-af", filter, "-f", "null", "-"];
-  const report = runTool("ffmpeg", args, wav).toString();
+/** Measures WAV files by EBU R 128, in one ffmpeg process because it starts slowly. */
+export function measureLoudness(wavs: Uint8Array[]): Loudness[] {
+  return withTemporaryDirectory((directory) => {
+    const getPath = (index: number, extension: string): string =>
+      path.join(directory, `${index}.${extension}`);
+    wavs.forEach((wav, index) => writeFileSync(getPath(index, "wav"), wav));
+    const inputs = wavs.flatMap((_, index) => ["-i", getPath(index, "wav")]);
+    const outputs = wavs.flatMap((_, index) => {
+      const filter = `ebur128=metadata=1:peak=true,ametadata=print:file=${getPath(index, "txt")}`;
+      return ["-map", `${index}`, "-af", filter, "-f", "null", "-"];
+    });
+    runTool("ffmpeg", ["-filter_threads", "1", ...inputs, ...outputs]);
+    return wavs.map((_, index) =>
+      parseReport(readFileSync(getPath(index, "txt"), "utf8")),
+    );
+  });
+}
+
+function parseReport(report: string): Loudness {
+  const truePeak = parseLastValue(report, "lavfi.r128.true_peaks_ch0");
   return {
     integratedLufs: parseLastValue(report, "lavfi.r128.I"),
-    truePeakDbtp:
-      20 * Math.log10(parseLastValue(report, "lavfi.r128.true_peaks_ch0")),
+    truePeakDbtp: 20 * Math.log10(truePeak),
   };
 }
 

@@ -30,7 +30,7 @@ export function synthesizeSegment(
   const prosody = formatProsodyTags(profile, language);
   if (segment.kind === "full_hour") {
     const text = getSegmentText(language, segment);
-    return trimTrailingNoise(synthesize(`${prosody}${text}.`));
+    return trimTrailingNoise(synthesize(`${prosody}${text}.`), language);
   }
 
   const hour =
@@ -54,7 +54,7 @@ export function synthesizeSegment(
   const carrier = synthesizeCarrier(VOLUME_LEVEL);
   return segment.kind === "hour"
     ? carrier.subarray(0, cutIndex)
-    : trimTrailingNoise(carrier.subarray(cutIndex));
+    : trimTrailingNoise(carrier.subarray(cutIndex), language);
 }
 
 /**

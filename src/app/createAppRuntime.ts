@@ -35,16 +35,16 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const scheduler = createScheduler(context);
   const deviceState = createObservable(readDeviceState(services));
 
-  async function verifyEntitlement(): Promise<void> {
+  async function runWithRecords(operation: () => Promise<void>): Promise<void> {
     if (await recordStore.loadRecords()) {
-      await subscription.verifyEntitlement();
+      await operation();
     }
   }
 
   async function handleAppOpened(): Promise<void> {
     await Promise.all([
       scheduler.requestRebuild("appOpened"),
-      verifyEntitlement(),
+      runWithRecords(subscription.verifyEntitlement),
     ]);
   }
 
@@ -85,7 +85,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     }
   });
   billing.onPurchasesChange(() => {
-    void verifyEntitlement();
+    void runWithRecords(subscription.handlePurchasesChange);
   });
 
   void (lifecycle.isInForeground()

@@ -66,6 +66,24 @@ describe("purchaseOffer", () => {
   });
 });
 
+describe("a purchase approved during a verification", () => {
+  it("unlocks Pro once that verification has ended", async () => {
+    const app = await launchApp();
+    jest
+      .spyOn(app.billing, "currentEntitlement")
+      .mockImplementationOnce(
+        () => new Promise((resolve) => setTimeout(() => resolve(null), 2_000)),
+      );
+    await returnToForeground(app);
+    app.billing.setState({
+      subscription: { expiresAtMs: parseTime("2027-04-01T00:00") },
+    });
+    app.billing.emitPurchasesChange();
+    await advanceTimers(2_000);
+    expect(getRecords(app).entitlement.pro).toBe(true);
+  });
+});
+
 describe("restorePurchases", () => {
   it("unlocks Pro if the store has a subscription", async () => {
     const app = await launchApp();

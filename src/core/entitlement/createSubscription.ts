@@ -11,6 +11,8 @@ import { mergeStoreAnswer } from "./entitlementCache";
 export interface Subscription {
   /** Keeps the cache if the store fails. Concurrent calls share one request. */
   verifyEntitlement(): Promise<void>;
+  /** Verifies with a new request, since one in progress may predate the change. */
+  handlePurchasesChange(): Promise<void>;
   getOffers(): Promise<Offer[]>;
   purchaseOffer(productId: string): Promise<PurchaseResult["status"]>;
   /** Resolves to whether the store has a subscription. */
@@ -62,6 +64,11 @@ export function createSubscription(
     return pendingVerification;
   }
 
+  async function handlePurchasesChange(): Promise<void> {
+    await pendingVerification;
+    await verifyEntitlement();
+  }
+
   // Purchase and restore wait for user input, so they have no timeout.
   async function purchaseOffer(
     productId: string,
@@ -81,6 +88,7 @@ export function createSubscription(
 
   return {
     verifyEntitlement,
+    handlePurchasesChange,
     getOffers: () => withTimeout("billing", billing.getOffers()),
     purchaseOffer,
     restorePurchases,

@@ -1,4 +1,4 @@
-import { MD3LightTheme, type MD3Theme, useTheme } from "react-native-paper";
+import { DefaultTheme, type MD3Theme, useTheme } from "react-native-paper";
 
 import type { Palette, Theme, ThemeId } from "../models/Theme";
 import { createColors } from "./createColors";
@@ -23,7 +23,7 @@ export function createAppTheme(
 ): AppTheme {
   const animationScale = preferences.isMotionReduced ? 0 : 1;
   return {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     ...preferences,
     id: theme.id,
     dark: theme.isDark,

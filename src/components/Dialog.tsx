@@ -44,8 +44,8 @@ export function Dialog({
           <AppText variant="bodyLarge" tone="muted">
             {message}
           </AppText>
-          <ButtonRow>{children}</ButtonRow>
         </ScrollView>
+        <ButtonRow>{children}</ButtonRow>
       </FadeView>
     </Overlay>
   );
@@ -58,7 +58,8 @@ const styles = StyleSheet.create({
     width: "90%",
     maxWidth: 328,
     borderRadius: radius.card,
-    overflow: "hidden",
+    gap: spacing.base,
+    padding: spacing.lg,
   },
-  content: { gap: spacing.base, padding: spacing.lg },
+  content: { gap: spacing.base },
 });

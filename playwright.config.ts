@@ -1,12 +1,10 @@
-import { defineConfig } from "@playwright/test";
+import { defineConfig, type PlaywrightTestConfig } from "@playwright/test";
 import which from "which";
 
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 const baseURL = `http://localhost:${port}`;
-// Runs on different ports share no output, so they can be concurrent.
-const viteOptions = `--config dev/preview/vite.config.mts --mode development --outDir ../../node_modules/.cache/preview-${port}`;
 
 function findChromium(): string {
   const executablePath = CHROMIUM_COMMANDS.map((command) =>
@@ -16,6 +14,20 @@ function findChromium(): string {
     throw new Error(`PATH contains none of: ${CHROMIUM_COMMANDS.join(", ")}`);
   }
   return executablePath;
+}
+
+/** Builds the preview in `mode` and serves it. */
+export function createWebServer(
+  mode: "development" | "production",
+): PlaywrightTestConfig["webServer"] {
+  const viteOptions = `--config dev/preview/vite.config.mts --mode ${mode} --outDir ../../node_modules/.cache/preview-${mode}`;
+  return {
+    command: `npx vite build ${viteOptions} --emptyOutDir --minify false --logLevel error && npx vite preview ${viteOptions} --port ${port} --strictPort`,
+    cwd: __dirname,
+    env: { NODE_ENV: mode },
+    url: baseURL,
+    timeout: 300_000,
+  };
 }
 
 export default defineConfig({
@@ -37,11 +49,6 @@ export default defineConfig({
       args: ["--autoplay-policy=no-user-gesture-required"],
     },
   },
-  webServer: {
-    command: `npx vite build ${viteOptions} --emptyOutDir --minify false --logLevel error && npx vite preview ${viteOptions} --port ${port} --strictPort`,
-    // A development build keeps React's warnings.
-    env: { NODE_ENV: "development" },
-    url: baseURL,
-    timeout: 300_000,
-  },
+  // A development build keeps React's warnings.
+  webServer: createWebServer("development"),
 });

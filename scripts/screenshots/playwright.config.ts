@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import baseConfig from "../../playwright.config";
+import baseConfig, { createWebServer } from "../../playwright.config";
 
 export default defineConfig({
   ...baseConfig,
@@ -9,5 +9,5 @@ export default defineConfig({
   outputDir: "../../test-results/screenshots",
   reporter: "dot",
   use: { ...baseConfig.use, deviceScaleFactor: 2 },
-  webServer: { ...baseConfig.webServer, cwd: "../.." },
-} as typeof baseConfig);
+  webServer: createWebServer("production"),
+});

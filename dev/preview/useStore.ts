@@ -1,7 +1,13 @@
-import { useSyncExternalStore } from "react";
+import { useEffect, useState } from "react";
 
 import type { Store } from "../fakes/Store";
 
+/** Unlike useSyncExternalStore, renders once for a burst of changes, such as 60 new triggers. */
 export function useStore<State>(store: Store<State>): State {
-  return useSyncExternalStore(store.subscribe, store.getState);
+  const [state, setState] = useState(store.getState);
+  useEffect(() => {
+    setState(store.getState());
+    return store.subscribe((nextState) => setState(nextState));
+  }, [store]);
+  return state;
 }

@@ -9,6 +9,9 @@ import { deleteClips, loadClips, saveClipsOnChange } from "./clipCache";
 import { DEFAULT_DISPLAY_STATE, type DisplayState } from "./Display";
 import { SAVED_DEVICE_KEY, type SavedDevice } from "./SavedDevice";
 
+/** A phone's storage answers in a later task, so a press is drawn before its rebuild runs. */
+const STORAGE_DELAY_MS = 20;
+
 /** The simulated phone. Its state persists across page loads. */
 export interface Device {
   services: FakeServices;
@@ -27,6 +30,7 @@ export async function loadDevice(): Promise<Device> {
   const services = createFakeServices({
     ...options,
     audioFiles: { ...options.audioFiles, clips: await loadClips() },
+    storage: { delayMs: STORAGE_DELAY_MS, ...options.storage },
     playAudio,
     readVoiceSegment,
   });
@@ -41,43 +45,24 @@ export async function loadDevice(): Promise<Device> {
     localStorage.setItem(SAVED_DEVICE_KEY, JSON.stringify(saved));
   }
 
-  const {
-    audioFiles,
-    audioPlayer,
-    billing,
-    calendar,
-    clock,
-    notifications,
-    storage,
-    widget,
-  } = services;
-  const subscriptions = [
-    audioFiles,
-    audioPlayer,
-    billing,
-    calendar,
-    clock,
-    display,
-    notifications,
-    storage,
-    widget,
-  ].map((store) => store.subscribe(() => saveDevice(services.platformName)));
-  const stopSaving = (): void =>
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+  const savingController = new AbortController();
+  window.addEventListener("pagehide", () => saveDevice(services.platformName), {
+    signal: savingController.signal,
+  });
 
-  notifications.skipTriggersUntil(clock.getNowMs());
-  notifications.startDeliveryTimer();
+  services.notifications.skipTriggersUntil(services.clock.getNowMs());
+  services.notifications.startDeliveryTimer();
 
   return {
     services,
     display,
     restart(platformName) {
-      stopSaving();
+      savingController.abort();
       saveDevice(platformName);
       location.reload();
     },
     async erase() {
-      stopSaving();
+      savingController.abort();
       localStorage.removeItem(SAVED_DEVICE_KEY);
       await deleteClips();
       location.reload();

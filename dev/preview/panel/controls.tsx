@@ -129,7 +129,9 @@ export function TextList({
       </h3>
       <ul aria-label={label} tabIndex={items.length > 0 ? 0 : undefined}>
         {items.map((item, index) => (
-          <li key={index}>{item}</li>
+          <li key={index} title={item}>
+            {item}
+          </li>
         ))}
       </ul>
     </>

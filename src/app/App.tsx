@@ -10,7 +10,6 @@ import {
 } from "../components/NativeComponentsContext";
 import type { AppRuntime } from "../core/AppRuntime";
 import { AppContent } from "./AppContent";
-import { ThemeProvider } from "./ThemeProvider";
 
 interface AppProps {
   runtime: AppRuntime;
@@ -25,9 +24,7 @@ export function App({ runtime, nativeComponents }: AppProps): ReactElement {
       <StoreProvider store={store}>
         <I18nextProvider i18n={runtime.i18n}>
           <NativeComponentsContext value={nativeComponents}>
-            <ThemeProvider>
-              <AppContent />
-            </ThemeProvider>
+            <AppContent />
           </NativeComponentsContext>
         </I18nextProvider>
       </StoreProvider>

@@ -6,6 +6,7 @@ import { AppNavigation } from "../navigation/AppNavigation";
 import { LapseDialog } from "./LapseDialog";
 import { MessageBar } from "./MessageBar";
 import { ReadFailureScreen } from "./ReadFailureScreen";
+import { ThemeProvider } from "./ThemeProvider";
 import { useApprovalMessage } from "./useApprovalMessage";
 import { WriteFailureBar } from "./WriteFailureBar";
 
@@ -16,14 +17,18 @@ export function AppContent(): ReactElement | null {
 
   if (!areRecordsLoaded) {
     // The launch screen shows through while the records load.
-    return storageFailure === "read" ? <ReadFailureScreen /> : null;
+    return storageFailure === "read" ? (
+      <ThemeProvider key="default">
+        <ReadFailureScreen />
+      </ThemeProvider>
+    ) : null;
   }
   return (
-    <>
+    <ThemeProvider key="stored">
       <AppNavigation />
       {storageFailure === "write" && <WriteFailureBar />}
       <MessageBar />
       <LapseDialog />
-    </>
+    </ThemeProvider>
   );
 }

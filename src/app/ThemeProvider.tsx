@@ -6,6 +6,7 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { themeIdAtom } from "../atoms/recordAtoms";
 import { servicesAtom } from "../atoms/runtimeAtoms";
+import { useValueAfterFrame } from "../hooks/useValueAfterFrame";
 import { THEMES } from "../models/Theme";
 import { createAppTheme } from "../theme/appTheme";
 
@@ -17,7 +18,8 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactElement {
   const { platformName } = useAtomValue(servicesAtom);
-  const themeId = useAtomValue(themeIdAtom);
+  // A theme re-renders every screen, so the pressed swatch is drawn first.
+  const themeId = useValueAfterFrame(useAtomValue(themeIdAtom));
   const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const isMotionReduced = useReducedMotion();
   const theme = useMemo(

@@ -5,19 +5,25 @@ import { getPauseEndMs, type PauseDuration } from "../core/pause/getPauseEndMs";
 import { getCueRules } from "../core/scheduling/getCueRules";
 import { timeZoneAtom } from "./deviceAtoms";
 import {
+  calendarIdsAtom,
+  calendarSyncAtom,
   changeRecordsAtom,
   hourMaskAtom,
+  intervalMinAtom,
   meetingBlocksAtom,
   pauseStateAtom,
   quietRulesAtom,
-  settingsAtom,
 } from "./recordAtoms";
 import { servicesAtom } from "./runtimeAtoms";
 
 export const cueRulesAtom = atom((get) =>
   getCueRules(
     {
-      settings: get(settingsAtom),
+      settings: {
+        intervalMin: get(intervalMinAtom),
+        calendarSync: get(calendarSyncAtom),
+        calendarIds: get(calendarIdsAtom),
+      },
       hourMask: get(hourMaskAtom),
       quietRules: get(quietRulesAtom),
       pauseState: get(pauseStateAtom),

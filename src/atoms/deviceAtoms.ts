@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 
 import { createFormatter } from "../core/i18n/createFormatter";
-import { settingsAtom } from "./recordAtoms";
+import { languageAtom } from "./recordAtoms";
 import { createMirrorAtom, runtimeAtom } from "./runtimeAtoms";
 
 export const deviceStateAtom = createMirrorAtom(
@@ -15,7 +15,6 @@ export const timeZoneAtom = atom((get) => get(deviceStateAtom).timeZone);
 export const uses24HourClockAtom = atom(
   (get) => get(deviceStateAtom).uses24HourClock,
 );
-export const languageAtom = atom((get) => get(settingsAtom).language);
 
 export const formatterAtom = atom((get) =>
   createFormatter(get(runtimeAtom).i18n.getFixedT(get(languageAtom)), {

@@ -2,8 +2,9 @@ import { atom, type Getter } from "jotai";
 
 import type { AudioSource } from "../core/services/AudioPlayer";
 import type { Sound } from "../models/Sound";
-import { formatterAtom, languageAtom } from "./deviceAtoms";
+import { formatterAtom } from "./deviceAtoms";
 import { runActionAtom } from "./messageAtoms";
+import { languageAtom } from "./recordAtoms";
 import { runtimeAtom, servicesAtom } from "./runtimeAtoms";
 
 /** Each playback has its own object, so that a superseded one can recognize itself. */

@@ -8,6 +8,7 @@ import {
   createDefaultRecords,
   type RecordName,
 } from "../models/AppRecords";
+import { getSelectedSound } from "../models/getSelectedSound";
 import type { Notices } from "../models/Notices";
 import type { Settings } from "../models/Settings";
 import { createMirrorAtom, runtimeAtom } from "./runtimeAtoms";
@@ -23,6 +24,13 @@ function createRecordAtom<Name extends RecordName>(
   name: Name,
 ): Atom<AppRecords[Name]> {
   return atom((get) => (get(loadedRecordsAtom) ?? DEFAULT_RECORDS)[name]);
+}
+
+/** Changes only with its own setting, so that its readers skip the other changes. */
+function createSettingAtom<Name extends keyof Settings>(
+  name: Name,
+): Atom<Settings[Name]> {
+  return atom((get) => get(settingsAtom)[name]);
 }
 
 export const areRecordsLoadedAtom = atom(
@@ -47,8 +55,18 @@ export const hasRequestedNotificationsAtom = createRecordAtom(
 );
 const entitlementAtom = createRecordAtom("entitlement");
 
-export const isOnboardedAtom = atom((get) => get(settingsAtom).onboarded);
-export const themeIdAtom = atom((get) => get(settingsAtom).themeId);
+export const isOnboardedAtom = createSettingAtom("onboarded");
+export const intervalMinAtom = createSettingAtom("intervalMin");
+export const cueTypeAtom = createSettingAtom("cueType");
+export const themeIdAtom = createSettingAtom("themeId");
+export const clockStyleAtom = createSettingAtom("clockStyle");
+export const languageAtom = createSettingAtom("language");
+export const countdownNotifAtom = createSettingAtom("countdownNotif");
+export const calendarSyncAtom = createSettingAtom("calendarSync");
+export const calendarIdsAtom = createSettingAtom("calendarIds");
+export const selectedSoundIdAtom = atom(
+  (get) => getSelectedSound(get(settingsAtom))?.id ?? null,
+);
 export const isProAtom = atom((get) => get(entitlementAtom).pro);
 
 export const changeRecordsAtom = atom(

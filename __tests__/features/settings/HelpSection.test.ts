@@ -8,13 +8,14 @@ it("schedules a notification with the selected sound five seconds later", async 
   const services = await renderScreen("Settings", {
     settings: { chimeId: "marimba" },
   });
+  const pressedAtMs = Date.now();
 
   await pressButton("Send a test cue");
 
   expect(screen.getByText(/^On its way/)).toBeOnTheScreen();
   expect(listTriggers(services)[0]).toMatchObject({
     title: "Test cue",
-    fireAtMs: Date.now() + 5_000,
+    fireAtMs: pressedAtMs + 5_000,
     sound: { kind: "chime", fileBase: "chime_marimba" },
   });
 });

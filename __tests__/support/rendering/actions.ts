@@ -6,6 +6,7 @@ import { TimePicker } from "./standIns";
 
 type Name = string | RegExp;
 
+const FRAME_DURATION_MS = 17;
 const SHEET_ANIMATION_TIMEOUT_MS = 500;
 
 /** Resolves after all promise callbacks that do not wait for a timer. */
@@ -27,12 +28,15 @@ export function advanceTime(durationMs: number) {
   return runAction(() => jest.advanceTimersByTime(durationMs));
 }
 
-export function pressControl(role: string, name: Name) {
+export async function pressControl(role: string, name: Name) {
   const control = screen.getByRole(role, { name });
   // The handler's promise is not awaited: that of a preview lasts as long as its playback.
-  return runAction(() => {
+  await runAction(() => {
     fireEvent.press(control);
   });
+  // A screen mounts its content in up to two further frames.
+  await advanceTime(FRAME_DURATION_MS);
+  await advanceTime(FRAME_DURATION_MS);
 }
 
 export function pressButton(name: Name) {

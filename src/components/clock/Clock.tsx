@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from "date-fns/constants";
-import type { ComponentType, ReactElement } from "react";
+import { type ComponentType, memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { clamp, useDerivedValue } from "react-native-reanimated";
 
@@ -15,13 +15,14 @@ import { MinimalFace } from "./MinimalFace";
 import { type ArcRange, useRemainingFraction } from "./useRemainingFraction";
 import { useSweepingTime } from "./useSweepingTime";
 
+// Memoized, because a change of the cue status affects only the arc.
 const STYLES: Record<
   ClockStyle,
   { Face: ComponentType<FaceProps>; strokeWidth: number }
 > = {
-  analog: { Face: AnalogFace, strokeWidth: 14 },
-  digital: { Face: DigitalFace, strokeWidth: 14 },
-  minimal: { Face: MinimalFace, strokeWidth: 5 },
+  analog: { Face: memo(AnalogFace), strokeWidth: 14 },
+  digital: { Face: memo(DigitalFace), strokeWidth: 14 },
+  minimal: { Face: memo(MinimalFace), strokeWidth: 5 },
 };
 
 function getArcRange(status: CueStatus | null): ArcRange | null {

@@ -2,7 +2,7 @@ import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { changeSettingsAtom, settingsAtom } from "../../atoms/recordAtoms";
+import { changeSettingsAtom, intervalMinAtom } from "../../atoms/recordAtoms";
 import { formatDuration } from "../../core/i18n/durationText";
 import { SegmentedControl } from "../SegmentedControl";
 import { CustomInterval } from "./CustomInterval";
@@ -16,7 +16,7 @@ export function IntervalPicker({
   isOnCard?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const { intervalMin } = useAtomValue(settingsAtom);
+  const intervalMin = useAtomValue(intervalMinAtom);
   const changeSettings = useSetAtom(changeSettingsAtom);
   // State, so that stepping through 15, 30 or 60 does not close the stepper.
   const [isCustom, setIsCustom] = useState(

@@ -1,10 +1,13 @@
 import type { AppRecords } from "../../models/AppRecords";
 import type { CueRules } from "../../models/CueRules";
+import type { Settings } from "../../models/Settings";
 
-type RuleRecords = Pick<
+interface RuleRecords extends Pick<
   AppRecords,
-  "settings" | "hourMask" | "quietRules" | "pauseState" | "meetingBlocks"
->;
+  "hourMask" | "quietRules" | "pauseState" | "meetingBlocks"
+> {
+  settings: Pick<Settings, "intervalMin" | "calendarSync" | "calendarIds">;
+}
 
 export function getCueRules(
   { settings, hourMask, quietRules, pauseState, meetingBlocks }: RuleRecords,

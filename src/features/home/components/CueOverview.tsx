@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { blockingProblemAtom } from "../../../atoms/deliveryAtoms";
 import { formatterAtom } from "../../../atoms/deviceAtoms";
-import { pauseStateAtom, settingsAtom } from "../../../atoms/recordAtoms";
+import { clockStyleAtom, pauseStateAtom } from "../../../atoms/recordAtoms";
 import { AppText } from "../../../components/AppText";
 import { Clock } from "../../../components/clock/Clock";
 import { FadeView } from "../../../components/FadeView";
@@ -22,7 +22,7 @@ interface CueOverviewProps {
 /** The clock and the text below it. */
 export function CueOverview({ status, nowMs }: CueOverviewProps): ReactElement {
   const formatter = useAtomValue(formatterAtom);
-  const { clockStyle } = useAtomValue(settingsAtom);
+  const clockStyle = useAtomValue(clockStyleAtom);
   const pauseState = useAtomValue(pauseStateAtom);
   const blockingProblem = useAtomValue(blockingProblemAtom);
   const { t } = formatter;

@@ -3,7 +3,10 @@ import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { changeSettingsAtom, settingsAtom } from "../../../atoms/recordAtoms";
+import {
+  calendarIdsAtom,
+  changeSettingsAtom,
+} from "../../../atoms/recordAtoms";
 import { servicesAtom } from "../../../atoms/runtimeAtoms";
 import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
@@ -21,7 +24,7 @@ function CalendarOption({
 }: {
   calendar: DeviceCalendar;
 }): ReactElement {
-  const { calendarIds } = useAtomValue(settingsAtom);
+  const calendarIds = useAtomValue(calendarIdsAtom);
   const changeSettings = useSetAtom(changeSettingsAtom);
   const isSelected = calendarIds.includes(calendar.id);
 
@@ -54,7 +57,7 @@ function CalendarOption({
 export function CalendarList(): ReactElement {
   const { t } = useTranslation();
   const { calendar } = useAtomValue(servicesAtom);
-  const { calendarIds } = useAtomValue(settingsAtom);
+  const calendarIds = useAtomValue(calendarIdsAtom);
   const loadCalendars = useCallback(
     () => withTimeout("calendar", calendar.listCalendars()),
     [calendar],

@@ -4,7 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import { enableCalendarSyncAtom } from "../../../atoms/calendarAtoms";
 import { isInForegroundAtom } from "../../../atoms/deviceAtoms";
-import { changeSettingsAtom, settingsAtom } from "../../../atoms/recordAtoms";
+import {
+  calendarSyncAtom,
+  changeSettingsAtom,
+} from "../../../atoms/recordAtoms";
 import { ListCard } from "../../../components/Card";
 import { LockedRow } from "../../../components/LockedRow";
 import { SwitchRow } from "../../../components/SwitchRow";
@@ -16,7 +19,7 @@ import { CalendarList } from "./CalendarList";
 export function CalendarSync(): ReactElement {
   const { t } = useTranslation();
   const { isLocked, openUpgrade } = useProLock(PRO_FEATURES.calendarSync);
-  const { calendarSync } = useAtomValue(settingsAtom);
+  const calendarSync = useAtomValue(calendarSyncAtom);
   const isInForeground = useAtomValue(isInForegroundAtom);
   const changeSettings = useSetAtom(changeSettingsAtom);
   const enableCalendarSync = useSetAtom(enableCalendarSyncAtom);

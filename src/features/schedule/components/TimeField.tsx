@@ -2,11 +2,8 @@ import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import {
-  formatterAtom,
-  languageAtom,
-  uses24HourClockAtom,
-} from "../../../atoms/deviceAtoms";
+import { formatterAtom, uses24HourClockAtom } from "../../../atoms/deviceAtoms";
+import { languageAtom } from "../../../atoms/recordAtoms";
 import { AppText } from "../../../components/AppText";
 import { useNativeComponents } from "../../../components/NativeComponentsContext";
 import { joinLabel, Touchable } from "../../../components/Touchable";

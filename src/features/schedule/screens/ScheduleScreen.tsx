@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { quietRulesAtom } from "../../../atoms/recordAtoms";
 import { Card, ListCard } from "../../../components/Card";
+import { DeferredContent } from "../../../components/DeferredContent";
 import { IntervalPicker } from "../../../components/interval/IntervalPicker";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
@@ -19,25 +20,29 @@ export function ScheduleScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t("schedule.title")} />}>
-      <Section title={t("interval.title")}>
-        <Card>
-          <IntervalPicker isOnCard />
-        </Card>
-      </Section>
-      <Section title={t("schedule.activeHours")}>
-        <HourGrid />
-      </Section>
-      <Section title={t("schedule.quietHours")}>
-        <ListCard>
-          {quietRules.map((rule) => (
-            <QuietRuleEditor key={rule.id} rule={rule} />
-          ))}
-        </ListCard>
-        <CalendarSync />
-      </Section>
-      <Section title={t("suggestions.title")}>
-        <SuggestionList />
-      </Section>
+      <DeferredContent>
+        <Section title={t("interval.title")}>
+          <Card>
+            <IntervalPicker isOnCard />
+          </Card>
+        </Section>
+        <Section title={t("schedule.activeHours")}>
+          <HourGrid />
+        </Section>
+        <DeferredContent>
+          <Section title={t("schedule.quietHours")}>
+            <ListCard>
+              {quietRules.map((rule) => (
+                <QuietRuleEditor key={rule.id} rule={rule} />
+              ))}
+            </ListCard>
+            <CalendarSync />
+          </Section>
+          <Section title={t("suggestions.title")}>
+            <SuggestionList />
+          </Section>
+        </DeferredContent>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -1,13 +1,14 @@
-import { useAtomValue, useSetAtom } from "jotai";
+import { useSetAtom } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { changeSettingsAtom, settingsAtom } from "../../../atoms/recordAtoms";
+import { changeSettingsAtom, clockStyleAtom } from "../../../atoms/recordAtoms";
 import { AppText } from "../../../components/AppText";
 import { Clock } from "../../../components/clock/Clock";
 import { Section } from "../../../components/Section";
 import { Touchable } from "../../../components/Touchable";
+import { useAtomEquals } from "../../../hooks/useAtomEquals";
 import { useCueStatus } from "../../../hooks/useCueStatus";
 import { useNowMs } from "../../../hooks/useNowMs";
 import { useSelectionOutline } from "../../../hooks/useSelectionOutline";
@@ -26,7 +27,7 @@ function ClockStyleOption({
 }): ReactElement {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
-  const isSelected = useAtomValue(settingsAtom).clockStyle === clockStyle;
+  const isSelected = useAtomEquals(clockStyleAtom, clockStyle);
   const changeSettings = useSetAtom(changeSettingsAtom);
   const outline = useSelectionOutline(isSelected);
   const status = useCueStatus(nowMs);

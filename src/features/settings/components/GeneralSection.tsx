@@ -2,7 +2,11 @@ import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { changeSettingsAtom, settingsAtom } from "../../../atoms/recordAtoms";
+import {
+  changeSettingsAtom,
+  countdownNotifAtom,
+  languageAtom,
+} from "../../../atoms/recordAtoms";
 import { servicesAtom } from "../../../atoms/runtimeAtoms";
 import { ListCard } from "../../../components/Card";
 import { LinkRow } from "../../../components/LinkRow";
@@ -15,7 +19,8 @@ import { LanguageSheet } from "./LanguageSheet";
 export function GeneralSection(): ReactElement {
   const { t } = useTranslation();
   const { platformName } = useAtomValue(servicesAtom);
-  const { language, countdownNotif } = useAtomValue(settingsAtom);
+  const language = useAtomValue(languageAtom);
+  const countdownNotif = useAtomValue(countdownNotifAtom);
   const changeSettings = useSetAtom(changeSettingsAtom);
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 

@@ -2,8 +2,7 @@ import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { languageAtom } from "../../../atoms/deviceAtoms";
-import { changeSettingsAtom } from "../../../atoms/recordAtoms";
+import { changeSettingsAtom, languageAtom } from "../../../atoms/recordAtoms";
 import { ListCard } from "../../../components/Card";
 import { CheckMark } from "../../../components/ChoiceRow";
 import { PressableRow } from "../../../components/Row";

@@ -1,4 +1,4 @@
-import { useAtomValue, useSetAtom } from "jotai";
+import { useSetAtom } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -13,6 +13,7 @@ import {
   joinLabel,
   Touchable,
 } from "../../../components/Touchable";
+import { useAtomEquals } from "../../../hooks/useAtomEquals";
 import { useProLock } from "../../../hooks/useProLock";
 import { useSelectionOutline } from "../../../hooks/useSelectionOutline";
 import type { Theme } from "../../../models/Theme";
@@ -66,7 +67,7 @@ export function ThemeSwatch({ theme }: { theme: Theme }): ReactElement {
   const { t } = useTranslation();
   const { isTextLarge } = useAppTheme();
   const { isLocked, openUpgrade } = useProLock(theme);
-  const isSelected = useAtomValue(themeIdAtom) === theme.id;
+  const isSelected = useAtomEquals(themeIdAtom, theme.id);
   const changeSettings = useSetAtom(changeSettingsAtom);
   const outline = useSelectionOutline(isSelected);
   const name = t(`themes.${theme.id}`);

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DeferredContent } from "../../../components/DeferredContent";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { AboutSection } from "../components/AboutSection";
@@ -15,13 +16,17 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<ScreenHeader title={t("settings.title")} />}>
-      <ThemeSection />
-      <ClockStyleSection />
-      <GeneralSection />
-      <HelpSection />
-      <ProSection />
-      <DataSection />
-      <AboutSection />
+      <DeferredContent>
+        <ThemeSection />
+        <ClockStyleSection />
+        <DeferredContent>
+          <GeneralSection />
+          <HelpSection />
+          <ProSection />
+          <DataSection />
+          <AboutSection />
+        </DeferredContent>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import { atom, useAtomValue, useSetAtom } from "jotai";
-import { type ReactElement, useMemo } from "react";
+import { useAtomValue, useSetAtom } from "jotai";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -7,25 +7,26 @@ import {
   previewSoundAtom,
   stopPreviewAtom,
 } from "../../../atoms/previewAtoms";
-import { changeSettingsAtom, settingsAtom } from "../../../atoms/recordAtoms";
+import {
+  changeSettingsAtom,
+  selectedSoundIdAtom,
+} from "../../../atoms/recordAtoms";
 import { servicesAtom } from "../../../atoms/runtimeAtoms";
 import { Badge } from "../../../components/Badge";
-import { getSelectedSound } from "../../../models/getSelectedSound";
+import { useAtomEquals } from "../../../hooks/useAtomEquals";
 import { isNewSound } from "../../../models/isNewSound";
 import type { Sound } from "../../../models/Sound";
 import { PreviewRow } from "./PreviewRow";
 
-export function SoundOption({ sound }: { sound: Sound }): ReactElement {
+export const SoundOption = memo(function SoundOptionContent({
+  sound,
+}: {
+  sound: Sound;
+}): ReactElement {
   const { t } = useTranslation();
   const { clock } = useAtomValue(servicesAtom);
-  const settings = useAtomValue(settingsAtom);
-  // Derived per row, so that a preview renders only the rows whose state changes.
-  const isPlaying = useAtomValue(
-    useMemo(
-      () => atom((get) => get(playingSoundIdAtom) === sound.id),
-      [sound.id],
-    ),
-  );
+  const isSelected = useAtomEquals(selectedSoundIdAtom, sound.id);
+  const isPlaying = useAtomEquals(playingSoundIdAtom, sound.id);
   const changeSettings = useSetAtom(changeSettingsAtom);
   const previewSound = useSetAtom(previewSoundAtom);
   const stopPreview = useSetAtom(stopPreviewAtom);
@@ -46,10 +47,10 @@ export function SoundOption({ sound }: { sound: Sound }): ReactElement {
         isNewSound(sound, clock.getNowMs()) && <Badge text={t("sound.new")} />
       }
       tier={sound.tier}
-      isSelected={getSelectedSound(settings)?.id === sound.id}
+      isSelected={isSelected}
       isPlaying={isPlaying}
       onSelect={selectSound}
       onPreviewPress={isPlaying ? stopPreview : () => previewSound(sound)}
     />
   );
-}
+});

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { previewVibrationAtom } from "../../../atoms/previewAtoms";
-import { changeSettingsAtom, settingsAtom } from "../../../atoms/recordAtoms";
+import { changeSettingsAtom, cueTypeAtom } from "../../../atoms/recordAtoms";
 import { AppText } from "../../../components/AppText";
 import { ListCard } from "../../../components/Card";
 import { HaloIcon } from "../../../components/HaloIcon";
@@ -14,7 +14,7 @@ import { PreviewRow } from "./PreviewRow";
 
 export function VibrationOption(): ReactElement {
   const { t } = useTranslation();
-  const { cueType } = useAtomValue(settingsAtom);
+  const cueType = useAtomValue(cueTypeAtom);
   const changeSettings = useSetAtom(changeSettingsAtom);
   const previewVibration = useSetAtom(previewVibrationAtom);
 

@@ -3,9 +3,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { settingsAtom } from "../../../atoms/recordAtoms";
+import { cueTypeAtom } from "../../../atoms/recordAtoms";
 import { AppText } from "../../../components/AppText";
 import { ListCard } from "../../../components/Card";
+import { DeferredContent } from "../../../components/DeferredContent";
 import { FadeView } from "../../../components/FadeView";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
@@ -29,7 +30,7 @@ const SOUNDS = {
 
 export function SoundScreen(): ReactElement {
   const { t } = useTranslation();
-  const { cueType } = useAtomValue(settingsAtom);
+  const cueType = useAtomValue(cueTypeAtom);
   const [tab, setTab] = useState(cueType);
   useStopPreviewOnLeave();
 
@@ -44,22 +45,24 @@ export function SoundScreen(): ReactElement {
         selectedValue={tab}
         onSelect={setTab}
       />
-      <FadeView key={tab} style={styles.panel}>
-        {tab === "haptic" ? (
-          <VibrationOption />
-        ) : (
-          <>
-            <ListCard>
-              {SOUNDS[tab].map((sound) => (
-                <SoundOption key={sound.id} sound={sound} />
-              ))}
-            </ListCard>
-            <AppText tone="muted" isCentered>
-              {t("sound.previewNote")}
-            </AppText>
-          </>
-        )}
-      </FadeView>
+      <DeferredContent key={tab}>
+        <FadeView style={styles.panel}>
+          {tab === "haptic" ? (
+            <VibrationOption />
+          ) : (
+            <>
+              <ListCard>
+                {SOUNDS[tab].map((sound) => (
+                  <SoundOption key={sound.id} sound={sound} />
+                ))}
+              </ListCard>
+              <AppText tone="muted" isCentered>
+                {t("sound.previewNote")}
+              </AppText>
+            </>
+          )}
+        </FadeView>
+      </DeferredContent>
     </Screen>
   );
 }

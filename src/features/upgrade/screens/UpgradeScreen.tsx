@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { isProAtom } from "../../../atoms/recordAtoms";
+import { DeferredContent } from "../../../components/DeferredContent";
 import { Heading } from "../../../components/Heading";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
@@ -34,14 +35,19 @@ export function UpgradeScreen(): ReactElement {
         </View>
       }
     >
-      <View style={styles.introduction}>
-        <Heading title={t("upgrade.title")} subtitle={t("upgrade.subtitle")} />
-        <BenefitList />
-      </View>
-      <View style={styles.panel}>
-        {isPro ? <SubscribedPanel /> : <OfferPanel />}
-      </View>
-      <UpgradeLinks />
+      <DeferredContent>
+        <View style={styles.introduction}>
+          <Heading
+            title={t("upgrade.title")}
+            subtitle={t("upgrade.subtitle")}
+          />
+          <BenefitList />
+        </View>
+        <View style={styles.panel}>
+          {isPro ? <SubscribedPanel /> : <OfferPanel />}
+        </View>
+        <UpgradeLinks />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -17,5 +17,9 @@ module.exports = {
   transformIgnorePatterns: [
     "node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@notifee|p-timeout|qoa-format|@thi.ng))",
   ],
+  coverageReporters: ["text-summary"],
+  coverageThreshold: {
+    global: { branches: 97, functions: 98, lines: 99, statements: 99 },
+  },
   collectCoverageFrom: ["src/**/*.{ts,tsx}", "!src/**/*.d.ts"],
 };

@@ -3,8 +3,8 @@ import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { useAppTheme } from "../theme/appTheme";
-import { withOpacity } from "../theme/withOpacity";
 import { sizes } from "../theme/metrics";
+import { withOpacity } from "../theme/withOpacity";
 
 export interface ControlProps {
   /** The screen reader name. */

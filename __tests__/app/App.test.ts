@@ -155,6 +155,16 @@ describe("message bar", () => {
     expect(screen.queryByText(/^On its way/)).not.toBeOnTheScreen();
   });
 
+  it("restarts its timeout when it is repeated", async () => {
+    await showMessage();
+    await advanceTime(5_000);
+
+    await pressButton("Send a test cue");
+    await advanceTime(5_000);
+
+    expect(screen.getByText(/^On its way/)).toBeOnTheScreen();
+  });
+
   it("is announced to VoiceOver", async () => {
     await showMessage({ platformName: "ios" });
 

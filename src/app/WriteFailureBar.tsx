@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { runtimeAtom } from "../atoms/runtimeAtoms";
-import { AppText } from "../components/AppText";
+import { AlertText } from "../components/AlertText";
 import { PillButton } from "../components/PillButton";
 import { useAppTheme } from "../theme/appTheme";
 import { spacing } from "../theme/metrics";
@@ -26,15 +26,9 @@ export function WriteFailureBar(): ReactElement {
         },
       ]}
     >
-      <AppText
-        role="alert"
-        aria-live="assertive"
-        variant="labelMedium"
-        tone="error"
-        style={styles.message}
-      >
+      <AlertText tone="error" style={styles.message}>
         {t("errors.write")}
-      </AppText>
+      </AlertText>
       <PillButton
         variant="tonal"
         isCompact

@@ -3,11 +3,11 @@ import { atom } from "jotai";
 
 import { servicesAtom } from "./runtimeAtoms";
 
-/** The snackbar's text. An object, so that repeating a message shows it again. */
-export const messageAtom = atom<{ key: ParseKeys } | null>(null);
+/** The snackbar's text. `id` differs from that of the message it replaces, so that a repeat shows again. */
+export const messageAtom = atom<{ id: number; key: ParseKeys } | null>(null);
 
-export const showMessageAtom = atom(null, (_get, set, key: ParseKeys): void =>
-  set(messageAtom, { key }),
+export const showMessageAtom = atom(null, (get, set, key: ParseKeys): void =>
+  set(messageAtom, { id: (get(messageAtom)?.id ?? 0) + 1, key }),
 );
 
 /** Runs `action`. If it fails, logs the error and shows the message `errorKey`. */

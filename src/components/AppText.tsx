@@ -18,7 +18,8 @@ export function useToneColor(tone: Tone): string {
   return useAppTheme().colors[COLOR_ROLES[tone]];
 }
 
-interface AppTextProps extends Omit<TextProps<never>, "theme"> {
+/** React Native's Text ignores `aria-live`; it takes `accessibilityLiveRegion`. */
+interface AppTextProps extends Omit<TextProps<never>, "theme" | "aria-live"> {
   tone?: Tone;
   isCentered?: boolean;
 }

@@ -19,7 +19,8 @@ export function NoticeCard({
 }: NoticeCardProps): ReactElement {
   return (
     <Card>
-      <View aria-live="polite">
+      {/* A live region alone does not exempt a view from flattening. */}
+      <View aria-live="polite" collapsable={false}>
         <Row {...rowProps} style={styles.row} />
       </View>
       {children}

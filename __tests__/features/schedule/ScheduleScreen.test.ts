@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import type { Scenario } from "../../e2e/support/Scenario";
 import {
@@ -114,6 +115,27 @@ describe("quiet hours", () => {
 
     expect(screen.UNSAFE_queryByType(TimePicker)).toBeNull();
     expect(getButton("Weekdays, From, 22:00")).toBeOnTheScreen();
+  });
+
+  it("announces the equal-times error to VoiceOver", async () => {
+    await renderScreen("Schedule", { ...WEEKDAY_NIGHTS, platformName: "ios" });
+
+    await selectTime(/^Weekdays, From/, "07:00");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      "Start and end must differ",
+    );
+  });
+
+  it("makes the equal-times error a live region for TalkBack", async () => {
+    await renderScreen("Schedule", WEEKDAY_NIGHTS);
+
+    await selectTime(/^Weekdays, From/, "07:00");
+
+    expect(screen.getByRole("alert")).toHaveProp(
+      "accessibilityLiveRegion",
+      "assertive",
+    );
   });
 
   it("clears the equal-times error after a valid time", async () => {

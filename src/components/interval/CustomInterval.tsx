@@ -46,7 +46,7 @@ export function CustomInterval({
           onPress={() => onChange(intervalMin - INTERVAL_STEP_MIN)}
         />
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="displaySmall"
           isCentered
           style={styles.value}

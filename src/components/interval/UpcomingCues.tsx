@@ -40,7 +40,7 @@ export function UpcomingCues(): ReactElement {
 
   return (
     <AppText
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       tone={times.length === 0 ? "error" : "muted"}
       isCentered
     >

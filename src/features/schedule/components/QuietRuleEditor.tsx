@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { changeRecordsAtom } from "../../../atoms/recordAtoms";
-import { AppText } from "../../../components/AppText";
+import { AlertText } from "../../../components/AlertText";
 import { FadeView } from "../../../components/FadeView";
 import { SwitchRow } from "../../../components/SwitchRow";
 import {
@@ -57,14 +57,7 @@ export function QuietRuleEditor({ rule }: { rule: QuietRule }): ReactElement {
             />
           </View>
           {isRefused && (
-            <AppText
-              role="alert"
-              aria-live="assertive"
-              variant="labelMedium"
-              tone="error"
-            >
-              {t("schedule.equalTimes")}
-            </AppText>
+            <AlertText tone="error">{t("schedule.equalTimes")}</AlertText>
           )}
         </FadeView>
       )}

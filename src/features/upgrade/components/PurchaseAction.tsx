@@ -8,6 +8,7 @@ import {
   purchaseOfferAtom,
 } from "../../../atoms/billingAtoms";
 import { servicesAtom } from "../../../atoms/runtimeAtoms";
+import { AlertText } from "../../../components/AlertText";
 import { AppText } from "../../../components/AppText";
 import { PillButton } from "../../../components/PillButton";
 import type { Offer } from "../../../core/services/Billing";
@@ -34,15 +35,9 @@ export function PurchaseAction({ offer }: { offer: Offer }): ReactElement {
   return (
     <>
       {isPurchasePending && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="labelMedium"
-          tone="accent"
-          isCentered
-        >
+        <AlertText tone="accent" isCentered>
           {t("upgrade.outcomes.pending")}
-        </AppText>
+        </AlertText>
       )}
       <PillButton
         label={isWaitingForStore ? t("upgrade.waiting") : label}

@@ -4,6 +4,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppTheme } from "../theme/appTheme";
@@ -11,6 +12,8 @@ import { FADE_DURATION_MS, radius, spacing } from "../theme/metrics";
 import { withOpacity } from "../theme/withOpacity";
 import { AppText } from "./AppText";
 import { Overlay } from "./Overlay";
+
+const CLOSED_INDEX = -1;
 
 /** Replaces the library's handle, whose screen reader text is English only. */
 function SheetHandle(): ReactElement {
@@ -42,12 +45,18 @@ export function Sheet({
   const { palette } = useAppTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
   const animationConfigs = useBottomSheetTimingConfigs({
     duration: FADE_DURATION_MS,
   });
 
   function closeSheet(): void {
-    sheetRef.current?.close();
+    // close() never calls onClose for a sheet that is off screen: not yet open, or dragged fully down.
+    if (animatedIndex.value === CLOSED_INDEX) {
+      onClosed();
+    } else {
+      sheetRef.current?.close();
+    }
   }
 
   return (
@@ -57,6 +66,7 @@ export function Sheet({
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
+        animatedIndex={animatedIndex}
         animationConfigs={animationConfigs}
         backgroundComponent={null}
         handleComponent={SheetHandle}

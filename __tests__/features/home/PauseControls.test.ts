@@ -10,6 +10,7 @@ import {
   getHeading,
   listTriggers,
   listTriggerTimes,
+  queryButton,
 } from "../../support/rendering/queries";
 import { renderApp } from "../../support/rendering/renderApp";
 
@@ -59,6 +60,26 @@ it("does not pause when the sheet is closed", async () => {
   await finishSheetAnimation();
 
   expect(screen.getByText("Active")).toBeOnTheScreen();
+});
+
+it("keeps an open sheet mounted until its closing animation ends", async () => {
+  await renderApp();
+  await openSheet("Pause for…");
+
+  await pressButton("Close");
+  expect(queryButton("Close")).toBeOnTheScreen();
+
+  await finishSheetAnimation();
+  expect(queryButton("Close")).not.toBeOnTheScreen();
+});
+
+it("removes the backdrop of a sheet that is dismissed while off screen", async () => {
+  await renderApp();
+  await pressButton("Pause for…");
+
+  await pressButton("Close");
+
+  expect(queryButton("Close")).not.toBeOnTheScreen();
 });
 
 it("resumes when a timed pause ends", async () => {

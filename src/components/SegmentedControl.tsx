@@ -25,45 +25,45 @@ export function SegmentedControl<Value>({
   const { palette, isTextLarge } = useAppTheme();
   const backgroundColor = isOnCard ? palette.surfaceVariant : palette.surface;
   return (
-    <View
-      role={role === "tab" ? "tablist" : "radiogroup"}
-      style={[styles.track, isTextLarge && styles.wrapped, { backgroundColor }]}
-    >
-      {segments.map(({ value, label }) => {
-        const isSelected = value === selectedValue;
-        return (
-          <Touchable
-            key={label}
-            role={role}
-            label={label}
-            isSelected={isSelected}
-            onPress={() => onSelect(value)}
-            style={[
-              styles.segment,
-              isTextLarge && styles.largeSegment,
-              isSelected && { backgroundColor: palette.accent },
-            ]}
-          >
-            <AppText
-              variant="labelMedium"
-              tone={isSelected ? "onAccent" : "default"}
-              isCentered
+    <View style={[styles.track, { backgroundColor }]}>
+      <View
+        role={role === "tab" ? "tablist" : "radiogroup"}
+        style={[styles.row, isTextLarge && styles.wrapped]}
+      >
+        {segments.map(({ value, label }) => {
+          const isSelected = value === selectedValue;
+          return (
+            <Touchable
+              key={label}
+              role={role}
+              label={label}
+              isSelected={isSelected}
+              onPress={() => onSelect(value)}
+              style={[
+                styles.segment,
+                isTextLarge && styles.largeSegment,
+                isSelected && { backgroundColor: palette.accent },
+              ]}
             >
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+              <AppText
+                variant="labelMedium"
+                tone={isSelected ? "onAccent" : "default"}
+                isCentered
+              >
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {
-    flexDirection: "row",
-    padding: spacing.xs,
-    borderRadius: radius.pill,
-  },
+  track: { padding: spacing.xs, borderRadius: radius.pill },
+  // Has no padding, because Yoga resolves a segment's percentage minWidth against the row's parent.
+  row: { flexDirection: "row" },
   wrapped: { flexWrap: "wrap" },
   segment: {
     flexGrow: 1,

@@ -45,7 +45,8 @@ export function Screen({
         {header}
         <ScrollView
           alwaysBounceVertical={false}
-          scrollEventThrottle={50}
+          // Android drops throttled events, including the last one at offset 0.
+          scrollEventThrottle={16}
           onScroll={({ nativeEvent }) =>
             setIsScrolled(nativeEvent.contentOffset.y > 0)
           }

@@ -35,6 +35,7 @@ export default defineConfig({
   testMatch: "*.spec.ts",
   outputDir: `test-results/${port}`,
   fullyParallel: true,
+  workers: "75%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 60_000,

@@ -16,6 +16,10 @@ const VARIANTS: Record<string, { language: Language; overrides: Scenario }> = {
     language: "fr",
     overrides: { frameSize: "320x568", clock: { uses24HourClock: false } },
   },
+  large: {
+    language: "es",
+    overrides: { frameSize: "430x932", clock: { uses24HourClock: false } },
+  },
   "large-text": {
     language: "de",
     overrides: { frameSize: "320x568", fontScale: 2 },

@@ -1,7 +1,10 @@
 import { atom } from "jotai";
 
 import { pauseCues, resumeCues } from "../core/pause/changePause";
-import { getPauseEndMs, type PauseDuration } from "../core/pause/getPauseEndMs";
+import {
+  computePauseEndMs,
+  type PauseDuration,
+} from "../core/pause/computePauseEndMs";
 import { getCueRules } from "../core/scheduling/getCueRules";
 import { timeZoneAtom } from "./deviceAtoms";
 import {
@@ -41,7 +44,7 @@ export const pauseCuesAtom = atom(
     const untilMs =
       duration === null
         ? null
-        : getPauseEndMs(duration, nowMs, get(timeZoneAtom));
+        : computePauseEndMs(duration, nowMs, get(timeZoneAtom));
     set(changeRecordsAtom, (records) => pauseCues(records, nowMs, untilMs));
   },
 );

@@ -1,5 +1,5 @@
 import { pauseCues, resumeCues } from "../../../src/core/pause/changePause";
-import { getPauseEndMs } from "../../../src/core/pause/getPauseEndMs";
+import { computePauseEndMs } from "../../../src/core/pause/computePauseEndMs";
 import { createDefaultRecords } from "../../../src/models/AppRecords";
 import { getRecords, launchApp } from "../../support/runtime";
 import { parseTime, toIsoTime } from "../../support/runtimeData";
@@ -56,7 +56,7 @@ describe("the pause log", () => {
   });
 });
 
-describe("getPauseEndMs", () => {
+describe("computePauseEndMs", () => {
   it.each([
     ["halfHour", "14:30:40", "15:00"],
     ["oneHour", "14:07", "15:07"],
@@ -65,14 +65,14 @@ describe("getPauseEndMs", () => {
     ["untilTomorrow", "01:00", "06:00"],
     ["untilTomorrow", "06:00", "2027-03-10T06:00"],
   ] as const)("ends %s from %s at %s", (duration, time, expected) => {
-    expect(getPauseEndMs(duration, parseTime(time), "UTC")).toBe(
+    expect(computePauseEndMs(duration, parseTime(time), "UTC")).toBe(
       parseTime(expected),
     );
   });
 
   it("ends untilTomorrow at the local 06:00 across a daylight saving change", () => {
     expect(
-      getPauseEndMs(
+      computePauseEndMs(
         "untilTomorrow",
         parseTime("2027-03-27T20:00"),
         "Europe/Berlin",

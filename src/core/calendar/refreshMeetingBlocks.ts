@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
+import { millisecondsInHour } from "date-fns/constants";
 
 import {
   type AppRecords,
@@ -6,14 +6,13 @@ import {
   changeSettings,
 } from "../../models/AppRecords";
 import type { MeetingBlock } from "../../models/MeetingBlock";
+import { SEARCH_DURATION_MS } from "../cues/findCues";
 import type { AppServices } from "../services/AppServices";
 import { withTimeout } from "../services/withTimeout";
 import type { RecordStore } from "../storage/createRecordStore";
 
 /** Covers the cues that came due just before the rebuild. */
 const LOOKBEHIND_MS = millisecondsInHour;
-/** Covers the search for the next cue. */
-const LOOKAHEAD_MS = 14 * millisecondsInDay;
 
 function setMeetingBlocks(
   records: AppRecords,
@@ -50,7 +49,7 @@ export async function refreshMeetingBlocks(
     "calendar",
     calendar.busyBlocks(
       nowMs - LOOKBEHIND_MS,
-      nowMs + LOOKAHEAD_MS,
+      nowMs + SEARCH_DURATION_MS,
       calendarIds,
     ),
   );

@@ -20,7 +20,7 @@ export interface PlannedTrigger {
 
 const MAX_TRIGGER_COUNT = 60;
 const ONE_SHOT_WINDOW_MS = 48 * millisecondsInHour;
-const REPEAT_WINDOW_MS = 28 * millisecondsInDay;
+export const REPEAT_WINDOW_MS = 28 * millisecondsInDay;
 
 /**
  * Returns at most 60 triggers, ascending. `allowRepeats` is for an OS that runs

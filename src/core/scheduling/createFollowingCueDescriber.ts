@@ -1,12 +1,8 @@
-import { millisecondsInDay } from "date-fns/constants";
-
 import { listCueTimes } from "../cues/listCueTimes";
 import { listNextCueTimes } from "../cues/listNextCueTimes";
-import type { PlannedTrigger } from "../cues/planTriggers";
+import { type PlannedTrigger, REPEAT_WINDOW_MS } from "../cues/planTriggers";
 import { formatNextCue } from "../i18n/cueText";
 import type { Schedule } from "./createSchedule";
-
-const REPEAT_RANGE_MS = 28 * millisecondsInDay;
 
 /** Maps each cue's minute of day to the minutes of day of the cues that directly follow it. */
 function mapFollowingMinutes({
@@ -16,7 +12,7 @@ function mapFollowingMinutes({
 }: Schedule): Map<number, Set<number>> {
   const cueMinutes = listCueTimes(rules, {
     fromMs: nowMs,
-    toMs: nowMs + REPEAT_RANGE_MS,
+    toMs: nowMs + REPEAT_WINDOW_MS,
   }).map((cueMs) => formatter.readWallClock(cueMs).minuteOfDay);
   const followingMinutes = new Map<number, Set<number>>();
   cueMinutes.forEach((minuteOfDay, index) => {

@@ -1,6 +1,7 @@
 import { millisecondsInHour } from "date-fns/constants";
 
 import type { AppRecords } from "../../models/AppRecords";
+import { getPauseEndMs } from "../cues/isPauseActive";
 import { getGraceEndMs } from "../entitlement/entitlementCache";
 
 const MAX_REFRESH_DELAY_MS = 6 * millisecondsInHour;
@@ -10,8 +11,7 @@ export function getNextRefreshMs(
   { pauseState, entitlement }: AppRecords,
   nowMs: number,
 ): number {
-  const pauseEndMs =
-    pauseState.until === null ? Infinity : Date.parse(pauseState.until);
+  const pauseEndMs = getPauseEndMs(pauseState);
   const lapseMs = getGraceEndMs(entitlement) + 1;
   return Math.min(
     nowMs + MAX_REFRESH_DELAY_MS,

@@ -8,9 +8,9 @@ import { ListCard } from "../../../components/Card";
 import { PressableRow } from "../../../components/Row";
 import { Sheet } from "../../../components/Sheet";
 import {
-  getPauseEndMs,
+  computePauseEndMs,
   PAUSE_DURATIONS,
-} from "../../../core/pause/getPauseEndMs";
+} from "../../../core/pause/computePauseEndMs";
 
 interface PauseSheetProps {
   nowMs: number;
@@ -30,7 +30,7 @@ export function PauseSheet({ nowMs, onClosed }: PauseSheetProps): ReactElement {
         <ListCard>
           {PAUSE_DURATIONS.map((duration) => {
             const endText = t("home.pauseUntil", {
-              time: formatTime(getPauseEndMs(duration, nowMs, timeZone)),
+              time: formatTime(computePauseEndMs(duration, nowMs, timeZone)),
             });
             return (
               <PressableRow

@@ -15,7 +15,7 @@ const DURATIONS_MIN = { halfHour: 30, oneHour: 60, twoHours: 120 };
 const MORNING_MINUTE_OF_DAY = 6 * minutesInHour;
 
 /** Returns a whole minute, so that a cue at the displayed end time is played. */
-export function getPauseEndMs(
+export function computePauseEndMs(
   duration: PauseDuration,
   nowMs: number,
   timeZone: string,

@@ -1,7 +1,7 @@
 import { minutesInHour } from "date-fns/constants";
 import type { TFunction } from "i18next";
 
-import { formatTimeOfDay } from "../time/timeOfDay";
+import { formatTimeOfDay, getHour } from "../time/timeOfDay";
 import { createWallClockReader, type WallClock } from "../time/wallClock";
 
 export interface TimeParts {
@@ -38,7 +38,7 @@ export function createFormatter(
     if (uses24HourClock) {
       return { timeText: formatTimeOfDay(minuteOfDay), dayPeriodText: "" };
     }
-    const hour = Math.floor(minuteOfDay / minutesInHour);
+    const hour = getHour(minuteOfDay);
     const minuteText = String(minuteOfDay % minutesInHour).padStart(2, "0");
     return {
       timeText: `${hour % 12 || 12}:${minuteText}`,

@@ -1,5 +1,6 @@
 import type { Language } from "../../models/Language";
 import { getVoice, type VoiceId } from "../../models/Sound";
+import { formatTimeOfDay } from "../time/timeOfDay";
 
 export interface VoiceSelection {
   voiceId: VoiceId;
@@ -21,6 +22,6 @@ export function getClipFileName(
   selection: VoiceSelection,
   minuteOfDay: number,
 ): string {
-  const hhmm = Math.floor(minuteOfDay / 60) * 100 + (minuteOfDay % 60);
-  return `${getClipPrefix(selection)}${String(hhmm).padStart(4, "0")}.wav`;
+  const hhmm = formatTimeOfDay(minuteOfDay).replace(":", "");
+  return `${getClipPrefix(selection)}${hhmm}.wav`;
 }

@@ -30,7 +30,7 @@ function createScheduledCue(trigger: CueTrigger): ScheduledCue {
   };
 }
 
-/** Cancels and creates the triggers that differ. Attempts every operation, then throws the first error. */
+/** Cancels and creates the triggers that differ. Attempts every operation, then throws if any failed. */
 export async function syncTriggers(
   { services, recordStore }: SchedulingContext,
   { triggers, retainedIds, shouldRecreateAll }: SyncRequest,
@@ -38,14 +38,13 @@ export async function syncTriggers(
   const { notifications } = services;
   const pendingIds = await notifications.listTriggerIds();
   const plannedContentIds = new Set(triggers.map(getContentId));
-  const unchangedCues = recordStore
-    .getRecords()
-    .scheduledCues.filter(
-      (cue) =>
-        !shouldRecreateAll &&
-        plannedContentIds.has(cue.id) &&
-        pendingIds.includes(cue.osNotificationId),
-    );
+  const { scheduledCues } = recordStore.getRecords();
+  const unchangedCues = scheduledCues.filter(
+    (cue) =>
+      !shouldRecreateAll &&
+      plannedContentIds.has(cue.id) &&
+      pendingIds.includes(cue.osNotificationId),
+  );
   const unchangedIds = new Set(
     unchangedCues.map((cue) => cue.osNotificationId),
   );
@@ -56,7 +55,9 @@ export async function syncTriggers(
 
   // Saved before the OS calls: if the process dies among them, the next
   // rebuild recreates every trigger whose state is unknown.
-  await saveScheduledCues(recordStore, unchangedCues);
+  if (unchangedCues.length < scheduledCues.length) {
+    await saveScheduledCues(recordStore, unchangedCues);
+  }
 
   const errors: unknown[] = [];
   const createdCues: ScheduledCue[] = [];
@@ -81,6 +82,9 @@ export async function syncTriggers(
     await saveScheduledCues(recordStore, [...unchangedCues, ...createdCues]);
   }
   if (errors.length > 0) {
-    throw errors[0];
+    throw new Error(
+      `${errors.length} trigger operations failed: ${[...new Set(errors.map(String))].join("; ")}`,
+      { cause: errors },
+    );
   }
 }

@@ -1,5 +1,6 @@
+import { compileRules } from "../cues/compileRules";
+import { findNextCues } from "../cues/findCues";
 import { listCueTimes } from "../cues/listCueTimes";
-import { listNextCueTimes } from "../cues/listNextCueTimes";
 import { type PlannedTrigger, REPEAT_WINDOW_MS } from "../cues/planTriggers";
 import { formatNextCue } from "../i18n/cueText";
 import type { Schedule } from "./createSchedule";
@@ -36,13 +37,15 @@ function mapFollowingMinutes({
 export function createFollowingCueDescriber(
   schedule: Schedule,
 ): (trigger: PlannedTrigger) => string | null {
-  const { rules, formatter } = schedule;
-  const followingMinutes = mapFollowingMinutes(schedule);
+  const { rules, formatter, plan } = schedule;
+  const compiledRules = compileRules(rules);
+  const hasRepeats = plan.some(({ repeatsDaily }) => repeatsDaily);
+  const followingMinutes = hasRepeats ? mapFollowingMinutes(schedule) : null;
 
   return ({ fireAtMs, repeatsDaily, minuteOfDay }) => {
-    const [followingMs] = listNextCueTimes(rules, fireAtMs, 1);
+    const followingMs = findNextCues(compiledRules, fireAtMs, 1)[0]?.timeMs;
     const differsBetweenDays =
-      repeatsDaily && followingMinutes.get(minuteOfDay)?.size !== 1;
+      repeatsDaily && followingMinutes?.get(minuteOfDay)?.size !== 1;
     if (followingMs === undefined || differsBetweenDays) {
       return null;
     }

@@ -12,6 +12,8 @@ const MAX_PAGE_COUNT = 4;
 
 const VARIANTS: Record<string, { language: Language; overrides: Scenario }> = {
   default: { language: "en", overrides: {} },
+  light: { language: "en", overrides: { settings: { themeId: "dawn" } } },
+  dark: { language: "en", overrides: { settings: { themeId: "sunset" } } },
   small: {
     language: "fr",
     overrides: { frameSize: "320x568", clock: { uses24HourClock: false } },
